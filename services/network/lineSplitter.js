@@ -33,5 +33,12 @@ export function createLineSplitter({maxLineLength, onLine, onOverflow}) {
     }
   }
 
-  return {pushBytes};
+  return {
+    pushBytes,
+    /** Returns the text after the last line ending, such as a prompt. */
+    getPartialLine: () => partialLine,
+    clearPartialLine() {
+      partialLine = '';
+    },
+  };
 }

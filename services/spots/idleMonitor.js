@@ -1,0 +1,50 @@
+const IDLE_TIMEOUT_MS = 5 * 60_000;
+const IDLE_PROBE_TIMEOUT_MS = 60_000;
+const RESUME_PROBE_TIMEOUT_MS = 15_000;
+
+/**
+ * Detects a dead connection, which a socket does not always report. Calls
+ * `sendProbe` after IDLE_TIMEOUT_MS without data, and `onTimeout` when no data
+ * follows the probe.
+ */
+export function createIdleMonitor({sendProbe, onTimeout}) {
+  let timer = null;
+  let lastDataAtMs = Date.now();
+  let isProbePending = false;
+
+  function stop() {
+    clearTimeout(timer);
+  }
+
+  function scheduleCheck(delayMs) {
+    stop();
+    timer = setTimeout(checkIdleTime, delayMs);
+  }
+
+  function startProbe(timeoutMs) {
+    isProbePending = true;
+    scheduleCheck(timeoutMs);
+    sendProbe();
+  }
+
+  function checkIdleTime() {
+    const idleMs = Date.now() - lastDataAtMs;
+    if (isProbePending) {
+      onTimeout();
+    } else if (idleMs >= IDLE_TIMEOUT_MS) {
+      startProbe(IDLE_PROBE_TIMEOUT_MS);
+    } else {
+      scheduleCheck(IDLE_TIMEOUT_MS - idleMs);
+    }
+  }
+
+  return {
+    start: () => scheduleCheck(IDLE_TIMEOUT_MS),
+    resume: () => startProbe(RESUME_PROBE_TIMEOUT_MS),
+    stop,
+    recordData() {
+      lastDataAtMs = Date.now();
+      isProbePending = false;
+    },
+  };
+}
