@@ -60,7 +60,7 @@ export function createSpotList({onChange}) {
 
   function mergeNewerSpot(entry, spot) {
     removeEntry(entry);
-    entry.spot = {...mergeSpots(entry.spot, spot), id: entry.spot.id};
+    entry.spot = mergeSpots(entry.spot, spot);
     insertEntry(entry);
   }
 
@@ -75,15 +75,12 @@ export function createSpotList({onChange}) {
   }
 
   function addSpot(parsedSpot) {
-    const spot = annotateSpot(parsedSpot);
-    const entry = getCallEntries(spot.dxCall).find(candidate =>
-      isDuplicate(candidate, spot),
+    const entry = getCallEntries(parsedSpot.dxCall).find(candidate =>
+      isDuplicate(candidate, parsedSpot),
     );
+    const spot = annotateSpot(parsedSpot, entry?.spot.id ?? String(nextId++));
     if (!entry) {
-      insertEntry({
-        spot: {...spot, id: String(nextId++)},
-        firstReceivedAt: spot.receivedAt,
-      });
+      insertEntry({spot, firstReceivedAt: spot.receivedAt});
     } else if (spot.receivedAt >= entry.spot.receivedAt) {
       mergeNewerSpot(entry, spot);
     } else {

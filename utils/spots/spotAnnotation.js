@@ -2,12 +2,18 @@ import {findBand} from '../bands';
 import {findEntity} from '../entities';
 import {findGrid, findReferences, findState} from './commentFields';
 
-/** Adds the fields that filters and awards use to a parseSpotLine result. */
-export function annotateSpot(parsedSpot) {
-  const {dxCall, frequencyHz, comment} = parsedSpot;
+/** Returns a parseSpotLine result with `id` and the fields that awards use. */
+export function annotateSpot(parsedSpot, id) {
+  // Without a JIT compiler, this literal is faster than extending a spread.
+  const {dxCall, frequencyHz, mode, spotter, comment, receivedAt} = parsedSpot;
   const entity = findEntity(dxCall);
   return {
-    ...parsedSpot,
+    id,
+    dxCall,
+    frequencyHz,
+    mode,
+    spotter,
+    receivedAt,
     comment: comment.replace(/\s{2,}/g, ' '),
     band: findBand(frequencyHz)?.name ?? null,
     entity,
