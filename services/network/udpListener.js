@@ -1,0 +1,53 @@
+/**
+ * Listens for UDP datagrams with `dgram` (react-native-udp or node:dgram).
+ * `onError` is called at most once, after which the listener is closed.
+ */
+export function openUdpListener(
+  dgram,
+  {port, multicastGroup, onListening, onMessage, onError},
+) {
+  let socket = null;
+  let isClosed = false;
+
+  function close() {
+    if (!isClosed) {
+      isClosed = true;
+      socket?.off('message', onMessage);
+      socket?.close();
+    }
+  }
+
+  function handleError(error) {
+    if (!isClosed) {
+      close();
+      onError(error);
+    }
+  }
+
+  function handleListening() {
+    if (isClosed) {
+      return;
+    }
+    if (multicastGroup) {
+      socket.addMembership(multicastGroup);
+    }
+    onListening?.(socket.address().port);
+  }
+
+  try {
+    // Node reads reuseAddr and iOS reads reusePort; Android always reuses.
+    socket = dgram.createSocket({
+      type: 'udp4',
+      reuseAddr: true,
+      reusePort: true,
+    });
+    socket.on('error', handleError);
+    socket.on('message', onMessage);
+    socket.once('listening', handleListening);
+    socket.bind(port);
+  } catch (error) {
+    handleError(error);
+  }
+
+  return {close};
+}

@@ -1,0 +1,128 @@
+import {createSliceController} from './controls/sliceController';
+import {SLICE_SNAPSHOT_COMMAND} from './controls/sliceControls';
+import {startHeartbeat} from './heartbeat';
+import {parseRadioInfo} from './protocol/radioLine';
+import {isErrorResult, RESULT_CODES} from './protocol/resultCodes';
+import {createResultError, ignoreRadioError, RadioError} from './radioErrors';
+import {createRadioLink} from './radioLink';
+import {createRadioModel} from './state/radioModel';
+
+/**
+ * Everything that belongs to one socket. A reconnect creates a new connection,
+ * so no slice, pending request or throttled command can carry over.
+ * `onLost(error)` is called at most once, and only after `connect` resolved.
+ */
+export function createRadioConnection({
+  transport,
+  stationChoice,
+  confirmBandChange,
+  onRoundTrip,
+  onLost,
+}) {
+  const link = createRadioLink(transport.net);
+  const model = createRadioModel(stationChoice);
+  const controller = createSliceController({
+    sendCommand,
+    model,
+    confirmBandChange,
+  });
+  let ownHandle = null;
+  let boundHandle = null;
+  let heartbeat = null;
+  let closeError = null;
+  let snapshotRequest = null;
+
+  link.onStatus(status =>
+    model.receiveStatus(status, status.handle === ownHandle),
+  );
+  link.onClose(handleFailure);
+  model.onView(bindStation);
+
+  // The app joins as a non-GUI client: "client gui" would take a station slot.
+  function bindStation({station}) {
+    if (station && station.handle !== boundHandle) {
+      boundHandle = station.handle;
+      link
+        .send(`client bind client_id=${station.clientId}`)
+        .catch(ignoreRadioError);
+    }
+  }
+
+  async function sendRequired(command) {
+    const {result} = await link.send(command);
+    if (isErrorResult(result)) {
+      throw createResultError(command, result);
+    }
+  }
+
+  /** Resolves the reply body of `command`; rejects for any non-zero result. */
+  async function sendCommand(command) {
+    const {result, reply} = await link.send(command).catch(handleSendError);
+    if (result !== RESULT_CODES.success) {
+      throw createResultError(command, result);
+    }
+    return reply;
+  }
+
+  // The radio can still execute a command that timed out, without an echo.
+  function handleSendError(error) {
+    if (error.code === 'replyTimeout') {
+      snapshotRequest ??= link
+        .send(SLICE_SNAPSHOT_COMMAND)
+        .catch(ignoreRadioError)
+        .finally(() => {
+          snapshotRequest = null;
+        });
+    }
+    throw error;
+  }
+
+  /** Performs the handshake and resolves the radio's identity. */
+  async function connect({ip, port}) {
+    ownHandle = (await link.connect(ip, port)).handle;
+    await link.send('client program ShackDial');
+    const info = await link.send('info');
+    await sendRequired('sub client all');
+    await Promise.all([
+      sendRequired(SLICE_SNAPSHOT_COMMAND),
+      link.send('sub pan all'),
+      link.send('sub tx all'),
+      link.send('sub radio all'),
+      link.send('keepalive enable'),
+    ]);
+    if (closeError) {
+      throw closeError;
+    }
+    heartbeat = startHeartbeat(link, {onRoundTrip, onSilence: handleFailure});
+    return parseRadioInfo(info.reply);
+  }
+
+  function handleFailure(error) {
+    closeError = error;
+    if (heartbeat) {
+      onLost(error);
+    }
+  }
+
+  function close() {
+    closeError ??= new RadioError(
+      'connectionClosed',
+      'connection closed locally',
+    );
+    heartbeat?.close();
+    link.close();
+    controller.close();
+    model.close();
+  }
+
+  return {
+    transport,
+    model,
+    controller,
+    connect,
+    close,
+    onStatus: link.onStatus,
+    sendCommand,
+    getLastLineAtMs: () => heartbeat.getLastLineAtMs(),
+  };
+}
