@@ -1,0 +1,128 @@
+import {RadioError} from '../radio/radioErrors';
+import {createKeyingMonitor} from './keyingMonitor';
+import {macroSchema} from './macroSchema';
+import {createQueueRunner} from './queueRunner';
+import {computeEffectiveSafety} from './safety';
+
+export const HOLD_DURATION_MS = 1500;
+
+/**
+ * The only way to run a macro. It enforces the confirmation that each safety
+ * class needs, and times the Guarded hold itself.
+ *
+ * `onChange` receives `{items}` or `{isKeyed}`. `onTransmitAlert()` means that a
+ * macro may have keyed a radio that can no longer be reached.
+ */
+export function createMacroQueue({session, onChange, onTransmitAlert}) {
+  const keyingMonitor = createKeyingMonitor({
+    session,
+    onKeyedChange: isKeyed => onChange({isKeyed}),
+    onUnreachable: onTransmitAlert,
+  });
+  const runner = createQueueRunner({
+    keyingMonitor,
+    onChange: items => onChange({items}),
+  });
+  const viewedDryRuns = new Map();
+  let releaseCurrentHold = null;
+  let isClosing = false;
+
+  session.onConnection(connection => {
+    if (!connection) {
+      if (keyingMonitor.mayBeKeyed() && !isClosing) {
+        onTransmitAlert();
+      }
+      releaseCurrentHold?.();
+      runner.cancelAllItems('The connection to the radio was lost.');
+    }
+    isClosing = false;
+  });
+
+  function getTarget() {
+    const connection = session.getConnection();
+    return {connection, sliceId: connection.controller.getSelectedSlice().id};
+  }
+
+  // Parsing copies the steps and rejects any that the editor would refuse.
+  function enqueueMacro(macro, target) {
+    isClosing = false;
+    runner.addItem(macroSchema.parse(macro), target);
+  }
+
+  /** Returns the class that `macro` would run as; throws if it cannot run. */
+  function getRunSafety(macro) {
+    const {mayBeTransmitting} = getTarget().connection.model.getView();
+    return computeEffectiveSafety(macro, mayBeTransmitting);
+  }
+
+  /** Queues a Safe macro, or a Caution macro that the user confirmed. */
+  function runMacro(macro, {isConfirmed = false} = {}) {
+    const safety = getRunSafety(macro);
+    if (safety === 'Guarded' || (safety === 'Caution' && !isConfirmed)) {
+      throw new RadioError(
+        'confirmationRequired',
+        `macro ${macro.id} is ${safety}`,
+      );
+    }
+    enqueueMacro(macro, {...getTarget(), isConfirmed});
+  }
+
+  function markDryRunViewed(macro) {
+    viewedDryRuns.set(macro.id, JSON.stringify(macro));
+  }
+
+  /**
+   * Queues `macro` after HOLD_DURATION_MS, unless the returned function is
+   * called first or the connection ends. `onEnd(isQueued)` is called once.
+   */
+  function startHold(macro, onEnd) {
+    if (viewedDryRuns.get(macro.id) !== JSON.stringify(macro)) {
+      throw new RadioError(
+        'dryRunRequired',
+        `macro ${macro.id} has no current dry run`,
+      );
+    }
+    const target = {...getTarget(), isConfirmed: true};
+    releaseCurrentHold?.();
+    releaseCurrentHold = releaseHold;
+    const timer = setTimeout(() => {
+      releaseCurrentHold = null;
+      enqueueMacro(macro, target);
+      onEnd(true);
+    }, HOLD_DURATION_MS);
+
+    function releaseHold() {
+      if (releaseCurrentHold === releaseHold) {
+        releaseCurrentHold = null;
+        clearTimeout(timer);
+        onEnd(false);
+      }
+    }
+
+    return releaseHold;
+  }
+
+  /**
+   * Cancels everything before the connection is closed on purpose. Close the
+   * socket only after this resolves: closing discards unsent stop commands.
+   */
+  async function prepareToClose(reason) {
+    isClosing = true;
+    releaseCurrentHold?.();
+    await runner.cancelAllItems(reason);
+    if (keyingMonitor.mayBeKeyed()) {
+      await keyingMonitor.stopTransmitting();
+    }
+  }
+
+  return {
+    getRunSafety,
+    runMacro,
+    markDryRunViewed,
+    startHold,
+    prepareToClose,
+    cancelItem: runner.cancelItem,
+    clearFinishedItems: runner.clearFinishedItems,
+    stopTransmitting: keyingMonitor.stopTransmitting,
+  };
+}
