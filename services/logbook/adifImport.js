@@ -31,7 +31,7 @@ export function assertFileSize(sizeBytes) {
 
 // The award fields are ASCII, so one character per byte reads them correctly
 // from UTF-8 and from every Windows code page.
-function decodeLatin1(bytes) {
+export function decodeLatin1(bytes) {
   return String.fromCharCode.apply(null, bytes);
 }
 

@@ -2,13 +2,13 @@ import {QSO_FIELD_NAMES} from '../../utils/awards/qsos';
 import {createLogbookError} from './errors';
 
 /** The amount of text to scan between two chances to yield. */
-export const SCAN_CHUNK_LENGTH = 16_384;
+export const SCAN_CHUNK_LENGTH = 8192;
 
 const MAX_TAG_LENGTH = 200;
 const MAX_VALUE_LENGTH = 1_000_000;
 const MAX_CACHED_TAG_COUNT = 10_000;
 // `<NAME>`, `<NAME:length>` or `<NAME:length:type>`, without the brackets.
-const TAG_PATTERN = /^([^:>]+)(?::\s*(\d+)\s*(?::\s*\w*\s*)?)?$/;
+const TAG_PATTERN = /^([^:<]+)(?::\s*(\d+)\s*(?::\s*\w*\s*)?)?$/;
 
 function parseTag(tagText) {
   const match = tagText.length <= MAX_TAG_LENGTH && TAG_PATTERN.exec(tagText);
@@ -71,31 +71,36 @@ export function createAdifScanner(onQso) {
 
   // Returns the end of `text` that cannot be read without the next chunk.
   function scanText(text) {
-    let position = text.indexOf('<');
-    while (position !== -1) {
-      const tagEnd = text.indexOf('>', position);
+    let tagStart = text.indexOf('<');
+    let valueEnd = 0;
+    while (tagStart !== -1) {
+      const tagEnd = text.indexOf('>', tagStart);
       if (tagEnd === -1) {
         return getUnclosedTag(text);
       }
-      const tagStart = text.lastIndexOf('<', tagEnd);
       const tagText = text.slice(tagStart + 1, tagEnd);
-      const tag = tagCache.get(tagText) ?? parseAndCacheTag(tagText);
+      const tag =
+        tagEnd >= valueEnd &&
+        (tagCache.get(tagText) ?? parseAndCacheTag(tagText));
       if (!tag) {
-        position = text.indexOf('<', tagEnd);
+        // The second bound keeps a long run of "<" linear.
+        const nextStart = Math.max(tagStart + 1, tagEnd - MAX_TAG_LENGTH - 1);
+        tagStart = text.indexOf('<', nextStart);
         continue;
       }
-      position = tagEnd + 1 + tag.valueLength;
-      if (position > text.length) {
+      valueEnd = tagEnd + 1 + tag.valueLength;
+      if (valueEnd > text.length) {
         return text.slice(tagStart);
       }
       if (tag.isField) {
         qso ??= {};
         if (tag.qsoFieldName) {
-          qso[tag.qsoFieldName] = text.slice(tagEnd + 1, position);
+          qso[tag.qsoFieldName] = text.slice(tagEnd + 1, valueEnd);
         }
       } else {
         handleMarker(tag.name);
       }
+      tagStart = text.indexOf('<', tagEnd);
     }
     return '';
   }

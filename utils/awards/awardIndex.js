@@ -9,17 +9,21 @@ import {
   parseModeGroup,
 } from './qsos';
 
-// `awardIndex.tables[program]` maps a key to an entry. An entry has one band
-// mask per item of COLUMNS. A null band or mode group is one that the QSO does
-// not state; it counts only for goals with all bands or all modes.
+// `awardIndex.tables[program]` maps a key to an entry. An entry has one 32-bit
+// band mask per item of COLUMNS. A null band or mode group is one that the QSO
+// does not state; it counts only for goals with all bands or all modes.
+const INDEXED_BANDS = [null, ...BAND_NAMES];
 const BAND_BITS = new Map(
-  [null, ...BAND_NAMES].map((band, bitIndex) => [band, 1 << bitIndex]),
+  INDEXED_BANDS.map((band, bitIndex) => [band, 1 << bitIndex]),
 );
 const INDEXED_MODE_GROUPS = [...MODE_GROUPS, null];
 const COLUMNS = INDEXED_MODE_GROUPS.flatMap(modeGroup => [
   {modeGroup, isConfirmed: false},
   {modeGroup, isConfirmed: true},
 ]);
+const SLOTS_BY_COLUMN = COLUMNS.map(column =>
+  INDEXED_BANDS.map(band => ({band, ...column})),
+);
 const EMPTY_ENTRY = COLUMNS.map(() => 0);
 const ALL_BANDS_MASK = ~0;
 
@@ -83,23 +87,33 @@ export function addQso(awardIndex, qso) {
   }
 }
 
-const SLOTS_BY_COLUMN = COLUMNS.map(
-  column =>
-    new Map([...BAND_BITS].map(([band, bit]) => [bit, {band, ...column}])),
-);
+function forEachBitIndex(mask, callback) {
+  let remainingMask = mask;
+  while (remainingMask !== 0) {
+    const bitIndex = 31 - Math.clz32(remainingMask);
+    callback(bitIndex);
+    remainingMask ^= 1 << bitIndex;
+  }
+}
 
 /** Returns the slots recorded in `entry`. Equal slots are the same object. */
 export function listSlots(entry) {
   const slots = [];
   entry.forEach((bandMask, columnIndex) => {
-    let remainingMask = bandMask;
-    while (remainingMask !== 0) {
-      const lowestBit = remainingMask & -remainingMask;
-      slots.push(SLOTS_BY_COLUMN[columnIndex].get(lowestBit));
-      remainingMask -= lowestBit;
+    if (bandMask !== 0) {
+      const columnSlots = SLOTS_BY_COLUMN[columnIndex];
+      forEachBitIndex(bandMask, bitIndex => slots.push(columnSlots[bitIndex]));
     }
   });
   return slots;
+}
+
+/** Returns a Map from each band to the number of `bandMasks` that include it. */
+export function countMasksByBand(bandMasks) {
+  const counts = INDEXED_BANDS.map(() => 0);
+  const countBit = bitIndex => counts[bitIndex]++;
+  bandMasks.forEach(bandMask => forEachBitIndex(bandMask, countBit));
+  return new Map(INDEXED_BANDS.map((band, index) => [band, counts[index]]));
 }
 
 /** Returns the bit that stands for `band` in a band mask. */
@@ -125,9 +139,10 @@ export function createBandMaskReader({modes, isConfirmedOnly}) {
     return isModeIncluded && (isConfirmed || !isConfirmedOnly);
   });
   return function readBandMask(entry = EMPTY_ENTRY) {
-    return columnIndexes.reduce(
-      (bandMask, columnIndex) => bandMask | entry[columnIndex],
-      0,
-    );
+    let bandMask = 0;
+    for (let index = 0; index < columnIndexes.length; index++) {
+      bandMask |= entry[columnIndexes[index]];
+    }
+    return bandMask;
   };
 }

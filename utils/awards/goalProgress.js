@@ -1,4 +1,8 @@
-import {buildBandMask, createBandMaskReader} from './awardIndex';
+import {
+  buildBandMask,
+  countMasksByBand,
+  createBandMaskReader,
+} from './awardIndex';
 import {normalizeGoal} from './goals';
 import {AWARD_PROGRAMS} from './programs';
 import {BAND_NAMES} from './qsos';
@@ -21,15 +25,6 @@ function readGoalMasks(awardIndex, goal) {
   };
 }
 
-function countKeys({workedMasks, confirmedMasks}, bands) {
-  const bandMask = buildBandMask(bands);
-  const isOnBands = mask => (mask & bandMask) !== 0;
-  return {
-    workedCount: workedMasks.filter(isOnBands).length,
-    confirmedCount: confirmedMasks.filter(isOnBands).length,
-  };
-}
-
 /**
  * Returns `{workedCount, confirmedCount, totalCount}`: distinct keys within the
  * goal's bands and modes. `totalCount` is null for a program without a list.
@@ -37,17 +32,25 @@ function countKeys({workedMasks, confirmedMasks}, bands) {
 export function computeGoalProgress(awardIndex, goal) {
   const normalizedGoal = normalizeGoal(goal);
   const goalMasks = readGoalMasks(awardIndex, normalizedGoal);
+  const bandMask = buildBandMask(normalizedGoal.bands);
+  const isOnGoalBands = mask => (mask & bandMask) !== 0;
   return {
-    ...countKeys(goalMasks, normalizedGoal.bands),
+    workedCount: goalMasks.workedMasks.filter(isOnGoalBands).length,
+    confirmedCount: goalMasks.confirmedMasks.filter(isOnGoalBands).length,
     totalCount: goalMasks.targets?.length ?? null,
   };
 }
 
-function listBandCounts(goalMasks, bands) {
-  const countBand = band => ({band, ...countKeys(goalMasks, [band])});
-  return bands.length > 0
-    ? BAND_NAMES.filter(band => bands.includes(band)).map(countBand)
-    : BAND_NAMES.map(countBand).filter(({workedCount}) => workedCount > 0);
+function listBandCounts({workedMasks, confirmedMasks}, bands) {
+  const workedCounts = countMasksByBand(workedMasks);
+  const confirmedCounts = countMasksByBand(confirmedMasks);
+  return BAND_NAMES.filter(band =>
+    bands.length > 0 ? bands.includes(band) : workedCounts.get(band) > 0,
+  ).map(band => ({
+    band,
+    workedCount: workedCounts.get(band),
+    confirmedCount: confirmedCounts.get(band),
+  }));
 }
 
 function listNeededItems(goalMasks, {bands, isConfirmedOnly}) {

@@ -20,9 +20,13 @@ function listQsoGrids({GRIDSQUARE, VUCC_GRIDS}) {
 function listQsoReferences(qso) {
   const {POTA_REF, SOTA_REF, IOTA, WWFF_REF, SIG} = qso;
   const sigInfo = SIG && REFERENCE_SIG_PATTERN.test(SIG) && qso.SIG_INFO;
+  if (!(POTA_REF || SOTA_REF || IOTA || WWFF_REF || sigInfo)) {
+    return NO_KEYS;
+  }
   return [POTA_REF, SOTA_REF, IOTA, WWFF_REF, sigInfo]
     .filter(Boolean)
-    .flatMap(text => text.split(REFERENCE_SEPARATOR_PATTERN))
+    .join(',')
+    .split(REFERENCE_SEPARATOR_PATTERN)
     .map(normalizeReference)
     .filter(Boolean);
 }
