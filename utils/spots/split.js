@@ -1,8 +1,8 @@
 import {findBand} from '../bands';
+import {MAX_OFFSET_HZ} from '../tuning';
 import {getDialFrequencyHz} from './bandPlan';
 import {getSpotTuning} from './spotTuning';
 
-const MAX_XIT_OFFSET_HZ = 99_999;
 // A larger number beside "UP" is a signal report (55, 599) or a greeting (73).
 const MAX_STATED_OFFSET_HZ = 50_000;
 const DEFAULT_OFFSETS_HZ = {CW: 1000, RTTY: 1000, LSB: 5000, USB: 5000};
@@ -103,6 +103,6 @@ export function parseSplitOffsetHz(spot) {
     band !== undefined &&
     band === findBand(tuning.frequencyHz) &&
     offsetHz !== 0 &&
-    Math.abs(offsetHz) <= MAX_XIT_OFFSET_HZ;
+    Math.abs(offsetHz) <= MAX_OFFSET_HZ;
   return isUsable ? offsetHz : null;
 }

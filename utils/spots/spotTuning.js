@@ -1,8 +1,6 @@
 import {RADIO_MODES} from '../modes';
+import {isTunableFrequency} from '../tuning';
 import {getDialFrequencyHz} from './bandPlan';
-
-const MIN_FREQUENCY_HZ = 30_000;
-const MAX_FREQUENCY_HZ = 54_000_000;
 
 function getRadioMode(spotMode) {
   if (!spotMode) {
@@ -17,7 +15,7 @@ function getRadioMode(spotMode) {
  */
 export function getSpotTuning(spot) {
   const frequencyHz = getDialFrequencyHz(spot);
-  if (frequencyHz < MIN_FREQUENCY_HZ || frequencyHz > MAX_FREQUENCY_HZ) {
+  if (!isTunableFrequency(frequencyHz)) {
     return null;
   }
   return {frequencyHz, mode: getRadioMode(spot.mode)};
