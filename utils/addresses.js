@@ -5,6 +5,8 @@ const ADDRESS_PATTERN =
 const NUMERIC_HOST_PATTERN = /^[\d.,]+$/;
 const HOST_LABEL_PATTERN = /^[a-z\d_]([a-z\d_-]{0,61}[a-z\d_])?$/;
 
+export const PORT_ERROR = `The port must be a number from 1 to ${MAX_PORT}.`;
+
 /** Returns the TCP port in `text`, or null when it is not 1 to 65535. */
 export function parsePort(text) {
   const port = /^\s*\d+\s*$/.test(text) ? Number(text) : 0;
@@ -50,7 +52,7 @@ export function parseAddress(text) {
   }
   const port = match[2] && parsePort(match[2]);
   if (port === null) {
-    return {error: `The port must be a number from 1 to ${MAX_PORT}.`};
+    return {error: PORT_ERROR};
   }
   return {host, port};
 }

@@ -1,7 +1,12 @@
+/** "20m" -> "20 m" */
+export function getBandLabel(bandName) {
+  return bandName.replace(/[cm]?m$/, ' $&');
+}
+
 function defineBand(name, lowKHz, highKHz) {
   return {
     name,
-    label: name.replace(/c?m$/, ' $&'),
+    label: getBandLabel(name),
     lowHz: Math.round(lowKHz * 1000),
     highHz: Math.round(highKHz * 1000),
   };

@@ -1,3 +1,7 @@
+import {getBandLabel} from './bands';
+
+const MAX_LISTED_BANDS = 2;
+
 /** 14074000 -> "14.074000" */
 export function formatMegahertz(frequencyHz) {
   return (frequencyHz / 1e6).toFixed(6);
@@ -36,6 +40,18 @@ export function formatNumber(value) {
 /** (3, "step") -> "3 steps" */
 export function formatCount(count, noun) {
   return `${formatNumber(count)} ${noun}${count === 1 ? '' : 's'}`;
+}
+
+/** An empty selection means all bands. */
+export function formatBandList(bandNames) {
+  return bandNames.length > MAX_LISTED_BANDS
+    ? formatCount(bandNames.length, 'band')
+    : bandNames.map(getBandLabel).join(', ') || 'All bands';
+}
+
+/** An empty selection means all modes. */
+export function formatModeList(modeGroups) {
+  return modeGroups.join(', ') || 'All modes';
 }
 
 /** Joins the truthy `parts` with a middle dot. */

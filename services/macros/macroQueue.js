@@ -24,7 +24,7 @@ export function createMacroQueue({session, onChange, onTransmitAlert}) {
     onChange: items => onChange({items}),
   });
   const viewedDryRuns = new Map();
-  let releaseCurrentHold = null;
+  let hold = null;
   let isClosing = false;
 
   session.onConnection(connection => {
@@ -32,7 +32,7 @@ export function createMacroQueue({session, onChange, onTransmitAlert}) {
       if (keyingMonitor.mayBeKeyed() && !isClosing) {
         onTransmitAlert();
       }
-      releaseCurrentHold?.();
+      releaseHold();
       runner.cancelAllItems('The connection to the radio was lost.');
     }
     isClosing = false;
@@ -72,8 +72,8 @@ export function createMacroQueue({session, onChange, onTransmitAlert}) {
   }
 
   /**
-   * Queues `macro` after HOLD_DURATION_MS, unless the returned function is
-   * called first or the connection ends. `onEnd(isQueued)` is called once.
+   * Queues `macro` after HOLD_DURATION_MS, unless `releaseHold` is called
+   * first or the connection ends. `onEnd(isQueued)` is called once.
    */
   function startHold(macro, onEnd) {
     if (viewedDryRuns.get(macro.id) !== JSON.stringify(macro)) {
@@ -83,23 +83,22 @@ export function createMacroQueue({session, onChange, onTransmitAlert}) {
       );
     }
     const target = {...getTarget(), isConfirmed: true};
-    releaseCurrentHold?.();
-    releaseCurrentHold = releaseHold;
+    releaseHold();
     const timer = setTimeout(() => {
-      releaseCurrentHold = null;
+      hold = null;
       enqueueMacro(macro, target);
       onEnd(true);
     }, HOLD_DURATION_MS);
+    hold = {timer, onEnd};
+  }
 
-    function releaseHold() {
-      if (releaseCurrentHold === releaseHold) {
-        releaseCurrentHold = null;
-        clearTimeout(timer);
-        onEnd(false);
-      }
-    }
-
-    return releaseHold;
+  /** Returns whether there was a hold to release. */
+  function releaseHold() {
+    const releasedHold = hold;
+    hold = null;
+    clearTimeout(releasedHold?.timer);
+    releasedHold?.onEnd(false);
+    return releasedHold !== null;
   }
 
   /**
@@ -108,7 +107,7 @@ export function createMacroQueue({session, onChange, onTransmitAlert}) {
    */
   async function prepareToClose(reason) {
     isClosing = true;
-    releaseCurrentHold?.();
+    releaseHold();
     await runner.cancelAllItems(reason);
     if (keyingMonitor.mayBeKeyed()) {
       await keyingMonitor.stopTransmitting();
@@ -120,6 +119,7 @@ export function createMacroQueue({session, onChange, onTransmitAlert}) {
     runMacro,
     markDryRunViewed,
     startHold,
+    releaseHold,
     prepareToClose,
     cancelItem: runner.cancelItem,
     clearFinishedItems: runner.clearFinishedItems,

@@ -123,6 +123,6 @@ export function createRadioConnection({
     close,
     onStatus: link.onStatus,
     sendCommand,
-    getLastLineAtMs: () => heartbeat.getLastLineAtMs(),
+    getLastLineAtMs: () => heartbeat?.getLastLineAtMs(),
   };
 }

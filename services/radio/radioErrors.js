@@ -26,6 +26,9 @@ const USER_MESSAGES = {
   bandChangeDeclined: 'The band was not changed.',
   bandChangeTimeout: 'The radio did not open a slice on the new band.',
   fixedFilter: 'The filter cannot be changed in this mode.',
+  spotOutOfRange: 'ShackDial tunes only from 0.03 to 54 MHz.',
+  splitOfferExpired:
+    'The transmit slice has left that spot, so XIT was not set.',
   cancelled: 'Cancelled.',
   confirmationRequired: 'This macro needs your confirmation before it runs.',
   dryRunRequired: 'View the dry run of this macro first.',

@@ -185,6 +185,7 @@ export function createRadioSession({confirmBandChange}) {
     chooseStation,
     getConnection,
     getSession: () => session,
+    getLastLineAtMs: () => connection?.getLastLineAtMs(),
     onConnection,
     onSession: callback => subscribeToEvent(events, 'session', callback),
     onView: callback => subscribeToEvent(events, 'view', callback),

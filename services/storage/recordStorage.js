@@ -1,4 +1,10 @@
 const KEY_PREFIX = 'shackdial/';
+// Android stores a larger value, but cannot read a row over 2 MB back.
+const MAX_RECORD_LENGTH = 1_500_000;
+
+export function isWithinRecordLimit(text) {
+  return text.length <= MAX_RECORD_LENGTH;
+}
 
 function parseEnvelope(text) {
   try {
@@ -21,16 +27,19 @@ export function createRecordStorage({storage, onError}) {
       onError(
         `Changes to your ${label} are not being saved. Restart ShackDial and try again.`,
       );
-      return false;
+      return;
+    }
+    const text = JSON.stringify({version, data});
+    if (!isWithinRecordLimit(text)) {
+      onError(`Your ${label} are too large to save. Delete some of them.`);
+      return;
     }
     try {
-      await storage.setItem(KEY_PREFIX + name, JSON.stringify({version, data}));
-      return true;
+      await storage.setItem(KEY_PREFIX + name, text);
     } catch {
       onError(
         `Could not save your ${label}. Free some storage space on this device.`,
       );
-      return false;
     }
   }
 

@@ -25,6 +25,7 @@ export const TILE_TYPES = {
   vfo: {
     label: 'VFO',
     description: 'Frequency, knob, step and slices',
+    isUntitled: true,
     minColumns: 4,
     defaultRows: 10,
     getMinContentHeight: () => 184,
@@ -55,7 +56,12 @@ export const TILE_TYPES = {
     description: 'NR, NB, ANF and AGC threshold',
     ...defineCells(2, 140),
   },
-  signal: {label: 'Signal', description: 'S-meter', ...defineCells(1, 140)},
+  signal: {
+    label: 'Signal',
+    description: 'S-meter',
+    isUntitled: true,
+    ...defineCells(1, 140),
+  },
   macros: {
     label: 'Macros',
     description: 'Your Safe and Caution macros',
