@@ -1,0 +1,46 @@
+import {getDocumentAsync} from 'expo-document-picker';
+import {File, FileMode, Paths} from 'expo-file-system';
+import {shareAsync} from 'expo-sharing';
+
+const CHUNK_BYTES = 64 * 1024;
+
+// `uri` is the picker's copy in the cache directory, not the user's own file.
+async function* readAndDeleteCopy(uri) {
+  const file = new File(uri);
+  const handle = file.open(FileMode.ReadOnly);
+  try {
+    while (handle.offset < handle.size) {
+      yield handle.readBytes(
+        Math.min(CHUNK_BYTES, handle.size - handle.offset),
+      );
+    }
+  } finally {
+    handle.close();
+    file.delete();
+  }
+}
+
+/** The `files` dependency: the system's document picker and share sheet. */
+export const deviceFiles = {
+  /** Resolves `{name, sizeBytes, byteChunks}`, or null when cancelled. */
+  async pickFile() {
+    const {canceled, assets} = await getDocumentAsync({
+      copyToCacheDirectory: true,
+    });
+    if (canceled) {
+      return null;
+    }
+    const [{name, size, uri}] = assets;
+    return {name, sizeBytes: size, byteChunks: readAndDeleteCopy(uri)};
+  },
+
+  async shareJsonFile(name, text) {
+    const file = new File(Paths.cache, name);
+    file.create({overwrite: true});
+    file.write(text);
+    await shareAsync(file.uri, {
+      mimeType: 'application/json',
+      UTI: 'public.json',
+    });
+  },
+};
