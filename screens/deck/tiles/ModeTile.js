@@ -1,0 +1,27 @@
+import KeyButton from '../../../components/controls/KeyButton';
+import {useServices} from '../../../hooks/useServices';
+import {useSliceProperty} from '../../../hooks/useSlice';
+import {KEY_SIZE} from '../../../utils/layouts/tileTypes';
+import {RADIO_MODES} from '../../../utils/modes';
+import CellGrid from './CellGrid';
+
+export default function ModeTile({width, height}) {
+  const {deck} = useServices();
+  const currentMode = useSliceProperty('mode');
+  const hasWideKeys =
+    (width * height) / RADIO_MODES.length > 1.6 * KEY_SIZE ** 2;
+  return (
+    <CellGrid type="mode" width={width} height={height}>
+      {RADIO_MODES.map(mode => (
+        <KeyButton
+          key={mode}
+          title={mode}
+          variant={hasWideKeys ? 'label' : 'badge'}
+          role="radio"
+          isOn={mode === currentMode}
+          onPress={() => deck.setControl('mode', mode)}
+        />
+      ))}
+    </CellGrid>
+  );
+}
