@@ -27,4 +27,9 @@ function runBundled(entryPath, {nodeOptions = [], scriptArguments = []} = {}) {
   return status ?? 1;
 }
 
+if (require.main === module) {
+  const [entryPath, ...scriptArguments] = process.argv.slice(2);
+  process.exitCode = runBundled(entryPath, {scriptArguments});
+}
+
 module.exports = {runBundled};
