@@ -4,7 +4,9 @@ import {LOCAL_CHECKS} from './localChecks';
 import {probeRadio} from './radioProbe';
 import {REMOTE_CHECKS} from './remoteChecks';
 
-const ANNOUNCEMENT_TIMEOUT_MS = 3000;
+// Leaves the probe more than the link's connect timeout after an announcement.
+const RUN_TIMEOUT_MS = 5500;
+const ANNOUNCEMENT_TIMEOUT_MS = 2000;
 const ANNOUNCEMENT_POLL_MS = 100;
 
 /** A check's `evaluate(evidence)` returns `{status, detail, remedy}`. */
@@ -25,7 +27,8 @@ export async function runDiagnostics({
   sessionWan,
   signal,
 }) {
-  const deadlineMs = Date.now() + ANNOUNCEMENT_TIMEOUT_MS;
+  const startedAtMs = Date.now();
+  const deadlineMs = startedAtMs + ANNOUNCEMENT_TIMEOUT_MS;
 
   async function waitForAnnouncement(predicate) {
     const findAnnouncement = () => getDiscovery().radios.find(predicate);
@@ -36,8 +39,11 @@ export async function runDiagnostics({
   }
 
   const target = requestedTarget ?? (await waitForAnnouncement(Boolean));
+  const timeoutMs = startedAtMs + RUN_TIMEOUT_MS - Date.now();
   const probe =
-    target && !signal.aborted ? await probeRadio(net, target, signal) : null;
+    target && !signal.aborted
+      ? await probeRadio(net, target, signal, timeoutMs)
+      : null;
   const announcement = await waitForAnnouncement(
     ({ip, serial}) => ip === target?.ip || serial === probe?.info?.serial,
   );

@@ -3,14 +3,13 @@ import {parseRadioInfo} from '../radio/protocol/radioLine';
 import {createRadioLink} from '../radio/radioLink';
 import {applyStatus, INITIAL_RADIO_STATE} from '../radio/state/radioState';
 
-const PROBE_TIMEOUT_MS = 5000;
 const PING_COUNT = 3;
 
 /**
  * Opens a connection of its own, sends only `info` and `ping`, and resolves what
- * it observed within PROBE_TIMEOUT_MS. Aborting `signal` ends it early.
+ * it observed within `timeoutMs`. Aborting `signal` ends it early.
  */
-export async function probeRadio(net, {ip, port}, signal) {
+export async function probeRadio(net, {ip, port}, signal, timeoutMs) {
   const link = createRadioLink(net);
   const probe = {
     protocolVersion: null,
@@ -23,7 +22,7 @@ export async function probeRadio(net, {ip, port}, signal) {
     radioState = applyStatus(radioState, status);
   });
 
-  const timer = setTimeout(link.close, PROBE_TIMEOUT_MS);
+  const timer = setTimeout(link.close, timeoutMs);
   signal.addEventListener('abort', link.close);
   try {
     probe.protocolVersion = (await link.connect(ip, port)).version;
@@ -35,6 +34,7 @@ export async function probeRadio(net, {ip, port}, signal) {
     probe.errorCode = error.code ?? 'connectFailed';
   }
   clearTimeout(timer);
+  signal.removeEventListener('abort', link.close);
   link.close();
   return {...probe, wan: radioState.wan};
 }

@@ -1,3 +1,5 @@
+import {isIpv4Address} from '../radio/protocol/vitaPackets';
+
 // Private, shared, loopback, link-local, documentation and multicast ranges.
 const NON_PUBLIC_IP_PATTERNS = [
   /^(0|10|127)\./,
@@ -17,7 +19,7 @@ const NOT_REPORTED_RESULT = {
 
 function isPublicIp(ip) {
   return (
-    /^\d+(\.\d+){3}$/.test(ip) &&
+    isIpv4Address(ip) &&
     !NON_PUBLIC_IP_PATTERNS.some(pattern => pattern.test(ip))
   );
 }

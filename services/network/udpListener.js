@@ -24,12 +24,20 @@ export function openUdpListener(
     }
   }
 
+  function joinMulticastGroup() {
+    try {
+      socket.addMembership(multicastGroup);
+    } catch {
+      // Broadcasts still arrive on most devices without the membership.
+    }
+  }
+
   function handleListening() {
     if (isClosed) {
       return;
     }
     if (multicastGroup) {
-      socket.addMembership(multicastGroup);
+      joinMulticastGroup();
     }
     onListening?.(socket.address().port);
   }

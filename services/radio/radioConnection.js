@@ -20,7 +20,13 @@ export function createRadioConnection({
   onLost,
 }) {
   const link = createRadioLink(transport.net);
-  const model = createRadioModel(stationChoice);
+  const timedOutSequences = new Set();
+  let hasStationList = false;
+  // Until the list is complete, the first of two stations looks like the only one.
+  const model = createRadioModel({
+    resolveStation: stations =>
+      hasStationList ? stationChoice.resolveStation(stations) : null,
+  });
   const controller = createSliceController({
     sendCommand,
     model,
@@ -35,6 +41,7 @@ export function createRadioConnection({
   link.onStatus(status =>
     model.receiveStatus(status, status.handle === ownHandle),
   );
+  link.onLine(handleLateReply);
   link.onClose(handleFailure);
   model.onView(bindStation);
 
@@ -64,17 +71,29 @@ export function createRadioConnection({
     return reply;
   }
 
+  function requestSnapshot() {
+    snapshotRequest ??= link
+      .send(SLICE_SNAPSHOT_COMMAND)
+      .catch(ignoreRadioError)
+      .finally(() => {
+        snapshotRequest = null;
+      });
+  }
+
   // The radio can still execute a command that timed out, without an echo.
   function handleSendError(error) {
     if (error.code === 'replyTimeout') {
-      snapshotRequest ??= link
-        .send(SLICE_SNAPSHOT_COMMAND)
-        .catch(ignoreRadioError)
-        .finally(() => {
-          snapshotRequest = null;
-        });
+      timedOutSequences.add(error.sequence);
+      requestSnapshot();
     }
     throw error;
+  }
+
+  // Commands can complete out of order, so the first snapshot may be too early.
+  function handleLateReply({sequence}) {
+    if (timedOutSequences.delete(sequence)) {
+      requestSnapshot();
+    }
   }
 
   /** Performs the handshake and resolves the radio's identity. */
@@ -83,6 +102,8 @@ export function createRadioConnection({
     await link.send('client program ShackDial');
     const info = await link.send('info');
     await sendRequired('sub client all');
+    hasStationList = true;
+    model.publishView();
     await Promise.all([
       sendRequired(SLICE_SNAPSHOT_COMMAND),
       link.send('sub pan all'),

@@ -20,6 +20,8 @@ const USER_MESSAGES = {
 
   noSlice: 'There is no slice to control. Open your desktop client or console.',
   sliceRemoved: 'That slice was closed.',
+  noPanadapter:
+    'That slice has no panadapter. Open one in your desktop client.',
   transmitting: 'The radio is transmitting, so that change was not sent.',
   transmitStateUnknown:
     'The radio has not yet said whether it is transmitting, so the band was not changed.',

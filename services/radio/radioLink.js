@@ -114,12 +114,11 @@ export function createRadioLink(net) {
       }
       const sequence = ++lastSequence;
       const timer = setTimeout(() => {
-        takeRequest(sequence).reject(
-          new RadioError(
-            'replyTimeout',
-            `timeout: no reply to "${command}" within ${REPLY_TIMEOUT_MS} ms`,
-          ),
+        const error = new RadioError(
+          'replyTimeout',
+          `timeout: no reply to "${command}" within ${REPLY_TIMEOUT_MS} ms`,
         );
+        takeRequest(sequence).reject(Object.assign(error, {sequence}));
       }, REPLY_TIMEOUT_MS);
       pendingRequests.set(sequence, {resolve, reject, timer});
       tcpConnection.write(`C${sequence}|${command}\n`);

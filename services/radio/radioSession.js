@@ -22,7 +22,7 @@ function mergeIdentity({state, radio}, identity) {
     // Discovery names the model more exactly than `info` does.
     return {...radio, serial, nickname, model: radio.model || identity.model};
   }
-  if (state === 'Lost') {
+  if (state === 'Lost' && radio.serial) {
     throw new RadioError('otherRadio', `serial at ${radio.ip} has changed`);
   }
   return {...radio, ...identity};

@@ -1,3 +1,4 @@
+import {parsePort} from '../../../utils/addresses';
 import {parseTokens} from '../../radio/protocol/radioLine';
 import {formatHexId} from '../../radio/protocol/sliceFields';
 import {PANADAPTER_COMMANDS} from './panadapterCommands';
@@ -44,7 +45,7 @@ function bindClient({state}, clientId) {
 }
 
 function setUdpPort({client}, portText) {
-  client.udpPort = Number(portText);
+  client.udpPort = parsePort(portText);
 }
 
 function getInfo({identity: {model, serial, nickname, firmwareVersion}}) {

@@ -167,12 +167,8 @@ export function createRadioSimulator({
     scheduleTask(startAnnouncing, DISCOVERY_INTERVAL_MS);
   }
 
-  function dropClients() {
-    clients.forEach(({socket}) => socket.destroy());
-  }
-
   function close() {
-    dropClients();
+    clients.forEach(({socket}) => socket.destroy());
     timers.forEach(timer => clearTimeout(timer));
     timers.clear();
   }
@@ -182,7 +178,6 @@ export function createRadioSimulator({
     acceptSocket,
     createContext,
     startAnnouncing,
-    dropClients,
     close,
   };
 }

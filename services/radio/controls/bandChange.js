@@ -2,7 +2,7 @@ import {RadioError} from '../radioErrors';
 import {buildChangeCommand} from './sliceControls';
 
 const RECREATION_TIMEOUT_MS = 2000;
-// How long to wait for the same letter after a slice with another one appeared.
+// How long to wait for the remaining letters after the first new slice.
 const SAME_LETTER_TIMEOUT_MS = 150;
 
 /**
@@ -57,7 +57,7 @@ export function startBandChange({sendCommand, model}, slice, change) {
       );
     }, RECREATION_TIMEOUT_MS);
     unsubscribe = model.onView(() => {
-      if (findSameLetter(slice)) {
+      if (previousSlices.every(findSameLetter)) {
         resolve();
       } else if (listNewSlices().length > 0) {
         sameLetterTimer ??= setTimeout(resolve, SAME_LETTER_TIMEOUT_MS);

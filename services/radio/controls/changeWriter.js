@@ -42,8 +42,11 @@ export function createChangeWriter({sendCommand, model}) {
     }
 
     buildAllowedCommand(sliceId, change, options);
+    const throttle = getThrottle(sliceId, control);
+    // An older value must not be written after this one.
+    throttle.skipWaitingTask();
     const acceptance = isThrottled
-      ? getThrottle(sliceId, control).scheduleTask(sendChange)
+      ? throttle.scheduleTask(sendChange)
       : sendChange();
     model.showChange(localChange);
 

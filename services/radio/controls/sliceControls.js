@@ -3,6 +3,7 @@ import {
   formatSliceField,
   formatSliceValue,
 } from '../protocol/sliceFields';
+import {RadioError} from '../radioErrors';
 
 /** Subscribes to slices; a repetition returns a new snapshot. Never poll it. */
 export const SLICE_SNAPSHOT_COMMAND = 'sub slice all';
@@ -18,11 +19,18 @@ function defineSetting(property, traits) {
   };
 }
 
+function formatPanadapterId({index, panadapterId}) {
+  if (!panadapterId) {
+    throw new RadioError('noPanadapter', `slice ${index} has no pan`);
+  }
+  return formatHexId(panadapterId);
+}
+
 function buildPanadapterCommand(slice, key, value) {
-  if (!Number.isInteger(value)) {
+  if (!Number.isSafeInteger(value)) {
     throw new RangeError(`${key} must be an integer, received ${value}`);
   }
-  return `display pan set ${formatHexId(slice.panadapterId)} ${key}=${value}`;
+  return `display pan set ${formatPanadapterId(slice)} ${key}=${value}`;
 }
 
 /**
@@ -101,5 +109,5 @@ export function predictSlice(slice, {control, value}) {
 }
 
 export function buildRfGainInfoCommand(slice) {
-  return `display pan rfgain_info ${formatHexId(slice.panadapterId)}`;
+  return `display pan rfgain_info ${formatPanadapterId(slice)}`;
 }

@@ -34,5 +34,5 @@ export function createThrottle(intervalMs) {
     clearTimeout(timer);
   }
 
-  return {scheduleTask, close};
+  return {scheduleTask, skipWaitingTask, close};
 }

@@ -83,7 +83,7 @@ export function parseSliceFields(fields) {
 export function formatSliceValue(property, value) {
   const {parseValue, formatValue} = SLICE_FIELDS[property];
   const text = formatValue(value);
-  if (parseValue(text) !== value) {
+  if (value === undefined || parseValue(text) !== value) {
     throw new RangeError(`${property} cannot be ${JSON.stringify(value)}`);
   }
   return text;

@@ -1,4 +1,4 @@
-import {parseAddress, parsePort} from '../../../utils/addresses';
+import {parsePort} from '../../../utils/addresses';
 import {decodeSpaces, parseTokens} from './radioLine';
 
 /** The TCP port for commands and the UDP port for discovery. */
@@ -11,6 +11,16 @@ export const METER_PACKET_CLASS = 0x534c8002;
 export const METER_UNITS_PER_DBM = 128;
 const TRAILER_FLAG = 0x04;
 const WORD_BYTES = 4;
+const OCTET_PATTERN = /^(0|[1-9]\d{0,2})$/;
+
+/** Whether `text` is in the dotted-decimal form that a radio announces. */
+export function isIpv4Address(text = '') {
+  const octets = text.split('.');
+  return (
+    octets.length === 4 &&
+    octets.every(octet => OCTET_PATTERN.test(octet) && Number(octet) <= 255)
+  );
+}
 
 function createDataView(bytes) {
   return new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
@@ -45,9 +55,8 @@ export function parseDiscoveryPacket(bytes) {
   const {fields} = parseTokens(
     new TextDecoder().decode(payload).split(/[ \0]/),
   );
-  const {host: ip} = parseAddress(fields.ip ?? '');
   const port = parsePort(fields.port ?? RADIO_PORT);
-  if (!fields.serial || !fields.model || !ip || !port) {
+  if (!fields.serial || !fields.model || !isIpv4Address(fields.ip) || !port) {
     return null;
   }
   const stationNames = splitList(fields.gui_client_stations);
@@ -56,7 +65,7 @@ export function parseDiscoveryPacket(bytes) {
     nickname: decodeSpaces(fields.nickname ?? ''),
     model: fields.model,
     serial: fields.serial,
-    ip,
+    ip: fields.ip,
     port,
     // `status` stays "Available" while one of the two station slots is free.
     isInUse: stationNames.length > 0 || clientIps.length > 0,

@@ -6,15 +6,24 @@ function listStatusKeys(patch) {
   return Object.keys(patch).map(property => SLICE_FIELDS[property]?.key);
 }
 
+// A selection replaces that of any other slice.
+function isSameSetting(left, right) {
+  return (
+    left.control === right.control &&
+    (left.control === 'isActive' || left.sliceId === right.sliceId)
+  );
+}
+
 /**
  * The changes that the app shows before the radio has accepted them. A change
- * is `{sliceId, control, patch, isContinuous}`. Depending on its firmware, the
- * radio echoes a change to its sender at once, late or never.
+ * is `{sliceId, control, patch, isContinuous}`; a value that a gesture only holds
+ * has no `control`. Depending on its firmware, the radio echoes a change to its
+ * sender at once, late or never.
  */
 export function createLocalChanges() {
   const echoedChanges = new WeakSet();
   let changes = [];
-  let lastSent = null;
+  let continuousWrites = [];
 
   function addChange(change) {
     changes.push(change);
@@ -24,9 +33,17 @@ export function createLocalChanges() {
     changes = changes.filter(other => other !== change);
   }
 
-  /** Records the latest command; `change` is null for a band or raw command. */
+  /** Records a written command; `change` is null for a band or raw command. */
   function markSent(change) {
-    lastSent = change && {change, sentAtMs: Date.now()};
+    // After these commands, the radio reports new values for other controls.
+    if (!change || change.control === 'mode') {
+      continuousWrites = [];
+    } else if (change.isContinuous) {
+      continuousWrites = [
+        ...continuousWrites.filter(write => !isSameSetting(write, change)),
+        {...change, sentAtMs: Date.now()},
+      ];
+    }
   }
 
   /**
@@ -36,12 +53,23 @@ export function createLocalChanges() {
   function acceptChange(change) {
     const changeIndex = changes.indexOf(change);
     changes = changes.filter(
-      (other, index) =>
-        index > changeIndex ||
-        other.sliceId !== change.sliceId ||
-        other.control !== change.control,
+      (other, index) => index > changeIndex || !isSameSetting(other, change),
     );
     return changeIndex >= 0 && !echoedChanges.has(change);
+  }
+
+  // Status precedes its reply, so it belongs to the oldest unanswered command.
+  function markEchoed(sliceId, fields) {
+    const change = changes.find(
+      other => other.sliceId === sliceId && other.control,
+    );
+    if (
+      change &&
+      !change.isContinuous &&
+      listStatusKeys(change.patch).every(key => key in fields)
+    ) {
+      echoedChanges.add(change);
+    }
   }
 
   /**
@@ -50,23 +78,26 @@ export function createLocalChanges() {
    * dropped. Any other echo wins, because the radio may have adjusted the value.
    */
   function filterEcho(sliceId, fields) {
-    const isRecent =
-      lastSent && Date.now() - lastSent.sentAtMs < ECHO_WINDOW_MS;
     const isSnapshot = 'in_use' in fields;
-    if (!isRecent || isSnapshot || lastSent.change.sliceId !== sliceId) {
+    if (isSnapshot) {
       return fields;
     }
-    const {change} = lastSent;
-    const sentKeys = listStatusKeys(change.patch);
-    if (change.isContinuous) {
-      return Object.fromEntries(
-        Object.entries(fields).filter(([key]) => !sentKeys.includes(key)),
-      );
-    }
-    if (sentKeys.every(key => key in fields)) {
-      echoedChanges.add(change);
-    }
-    return fields;
+    markEchoed(sliceId, fields);
+    const staleKeys = continuousWrites
+      .filter(
+        write =>
+          write.sliceId === sliceId &&
+          Date.now() - write.sentAtMs < ECHO_WINDOW_MS,
+      )
+      .flatMap(write => listStatusKeys(write.patch));
+    return Object.fromEntries(
+      Object.entries(fields).filter(([key]) => !staleKeys.includes(key)),
+    );
+  }
+
+  /** Returns the slice id of the latest unconfirmed selection, or undefined. */
+  function getSelectedSliceId() {
+    return changes.filter(({control}) => control === 'isActive').pop()?.sliceId;
   }
 
   function overlaySlice(slice) {
@@ -82,6 +113,7 @@ export function createLocalChanges() {
     markSent,
     acceptChange,
     filterEcho,
+    getSelectedSliceId,
     overlaySlice,
   };
 }

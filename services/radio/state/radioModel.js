@@ -42,11 +42,10 @@ export function createRadioModel(stationChoice) {
     const slices =
       frozenSlices ??
       listReportedSlices(station).map(localChanges.overlaySlice);
-    // An unconfirmed selection is active together with the reported one.
-    const activeSlices = slices.filter(slice => slice.isActive);
+    const selectedSliceId = localChanges.getSelectedSliceId();
     const selectedSlice =
-      activeSlices.find(slice => !state.slicesByIndex[slice.index]?.isActive) ??
-      activeSlices[0] ??
+      slices.find(({id}) => id === selectedSliceId) ??
+      slices.find(({isActive}) => isActive) ??
       slices[0] ??
       null;
     return {

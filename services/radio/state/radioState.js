@@ -11,6 +11,14 @@ const TRANSMITTING_STATES = [
   'TRANSMITTING',
   'UNKEY_REQUESTED',
 ];
+const UNKEYED_STATES = [
+  'READY',
+  'RECEIVE',
+  'NOT_READY',
+  'TX_FAULT',
+  'TIMEOUT',
+  'STUCK_INPUT',
+];
 const CLIENT_ID_PATTERN = /^[\w-]{1,64}$/;
 
 /** What the radio has reported on one connection. `null` means not reported. */
@@ -117,10 +125,11 @@ function applyDisplayStatus(state, {words, fields}) {
 }
 
 function applyInterlockStatus(state, {fields}) {
-  if (!fields.state) {
+  const isTransmitting = TRANSMITTING_STATES.includes(fields.state);
+  // An absent or unknown state is no evidence that a transmission has ended.
+  if (!isTransmitting && !UNKEYED_STATES.includes(fields.state)) {
     return state;
   }
-  const isTransmitting = TRANSMITTING_STATES.includes(fields.state);
   const transmitterHandle = parseHexId(fields.tx_client_handle) ?? null;
   const isUnchanged =
     isTransmitting === state.isTransmitting &&
