@@ -1,6 +1,10 @@
 import {createFakeRadioLink} from '../../dev/FakeRadioLink';
 import {createMemoryDgram} from '../../services/demo/memoryDgram';
 import {createMemoryNet} from '../../services/demo/memoryNet';
+import {
+  createSimulatedSlice,
+  createSimulatedState,
+} from '../../services/demo/radio/simulatedState';
 import {createDeckControls} from '../../services/radio/controls/deckControls';
 import {createRadioSession} from '../../services/radio/radioSession';
 import {closeAfterTest} from './radioCleanup';
@@ -66,4 +70,54 @@ export async function connectRadioFixture(options) {
     connection: session.getConnection(),
     handshakeCommands: radio.takeCommands(),
   };
+}
+
+export const SECOND_STATION = {
+  handle: 0x2222,
+  clientId: 'CLIENT-2',
+  name: 'Console',
+};
+
+/** Returns a simulator state in which SECOND_STATION's slice A has index 2. */
+export function createTwoStationState() {
+  const state = createSimulatedState('Desk PC');
+  state.stations.push(SECOND_STATION);
+  state.slices.push(
+    createSimulatedSlice({
+      index: 2,
+      stationHandle: SECOND_STATION.handle,
+      panadapterId: 0x40000002,
+      frequencyHz: 21_074_000,
+    }),
+  );
+  return state;
+}
+
+/** Performs one complete tuning gesture and returns its outcome. */
+export function turnKnob(controls, detentCount, stepHz = 100) {
+  const gesture = controls.beginTuning();
+  const outcome = gesture?.applyDetents(detentCount, stepHz);
+  gesture?.endGesture();
+  return outcome;
+}
+
+export function listErrorCodes(errors) {
+  return errors.map(({code}) => code);
+}
+
+/** Returns an array that collects each change of the selected slice's `property`. */
+export function recordSliceValues(session, property) {
+  const values = [];
+  session.onView(({selectedSlice}) => {
+    const value = selectedSlice?.[property] ?? null;
+    if (value !== values.at(-1)) {
+      values.push(value);
+    }
+  });
+  return values;
+}
+
+/** Sends a status that carries the handle of the radio's first client. */
+export function sendEcho(radio, body) {
+  radio.openSockets.forEach(socket => socket.write(`S5D000001|${body}\n`));
 }
