@@ -25,6 +25,15 @@ function findRefusedCommand(words) {
   );
 }
 
+function findRefusedSetting(text, [commandWord]) {
+  const keys = 'radio'.startsWith(commandWord)
+    ? text.match(/\w+(?= *=)/g)
+    : null;
+  return REFUSED_SETTINGS.find(
+    name => text.includes(name) || keys?.some(key => name.startsWith(key)),
+  );
+}
+
 /** Returns why `text` cannot be a raw step, or null when it is allowed. */
 export function getRawCommandError(text) {
   if (text.trim() === '') {
@@ -43,11 +52,12 @@ export function getRawCommandError(text) {
     return 'Use only plain letters, digits, spaces and punctuation.';
   }
   const lowerCaseText = text.toLowerCase().replace(/["']/g, '');
-  const command = findRefusedCommand(lowerCaseText.match(/\w+/g) ?? []);
+  const words = lowerCaseText.match(/\w+/g) ?? [];
+  const command = findRefusedCommand(words);
   if (command) {
     return `“${command}” is not allowed: ${REFUSED_COMMANDS[command]}.`;
   }
-  const setting = REFUSED_SETTINGS.find(name => lowerCaseText.includes(name));
+  const setting = findRefusedSetting(lowerCaseText, words);
   return setting ? `“${setting}” is not allowed: ${CAN_DISCONNECT}.` : null;
 }
 

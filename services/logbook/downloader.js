@@ -6,7 +6,7 @@ import {
 import {createAdifScanner, SCAN_CHUNK_LENGTH} from './adifScanner';
 import {toLogbookError} from './errors';
 import {sortStationIds} from './logbookLink';
-import {createYielder, delayMs} from './scheduling';
+import {createYielder, waitUnlessAborted} from './scheduling';
 import {createWavelogClient} from './wavelogClient';
 import {createRateLimitError, INVALID_RESPONSE_MESSAGE} from './wavelogRequest';
 
@@ -52,7 +52,7 @@ export function createDownloader(httpClient, link) {
       throw createRateLimitError(retryDelayMs);
     }
     if (retryDelayMs > 0) {
-      await delayMs(retryDelayMs, request.signal);
+      await waitUnlessAborted(retryDelayMs, request.signal);
     }
     try {
       return await client.fetchPage(request);

@@ -1,19 +1,11 @@
+import {waitForDelay} from '../../utils/delay';
 import {throwIfAborted} from './errors';
 
 const TIME_SLICE_MS = 10;
 
 /** Resolves after `durationMs`, or rejects as soon as `signal` is aborted. */
-export async function delayMs(durationMs, signal) {
-  throwIfAborted(signal);
-  await new Promise(resolve => {
-    const timer = setTimeout(endDelay, durationMs);
-    function endDelay() {
-      clearTimeout(timer);
-      signal?.removeEventListener('abort', endDelay);
-      resolve();
-    }
-    signal?.addEventListener('abort', endDelay);
-  });
+export async function waitUnlessAborted(durationMs, signal) {
+  await waitForDelay(durationMs, signal);
   throwIfAborted(signal);
 }
 
@@ -27,7 +19,7 @@ export function createYielder(signal) {
   return async function yieldIfDue() {
     throwIfAborted(signal);
     if (performance.now() - sliceStartMs >= TIME_SLICE_MS) {
-      await delayMs(0, signal);
+      await waitUnlessAborted(0, signal);
       sliceStartMs = performance.now();
     }
   };

@@ -1,4 +1,8 @@
 import {
+  assertChangeAllowed,
+  TRANSMIT_POLICIES,
+} from '../radio/controls/changeGuard';
+import {
   buildChangeCommand,
   predictSlice,
 } from '../radio/controls/sliceControls';
@@ -14,25 +18,35 @@ export const EXAMPLE_SLICE = {
   mode: 'USB',
 };
 
+// Whether the radio transmits when the run starts is not known in advance.
+function assertAllowedWhileReceiving(slice, change) {
+  assertChangeAllowed({isTransmitting: false}, slice, change, {
+    transmitPolicy: TRANSMIT_POLICIES.confirmedMacro,
+  });
+}
+
 function predictStep(startSlice, {kind, value}) {
   const {planChanges, listCommands} = STEP_KINDS[kind];
   const commands = listCommands?.(value) ?? [];
   let slice = startSlice;
   try {
-    for (const change of planChanges?.(startSlice, value) ?? []) {
+    const changes = planChanges?.(startSlice, value) ?? [];
+    for (const change of changes) {
       commands.push(buildChangeCommand(slice, change));
       slice = predictSlice(slice, change);
     }
+    changes.forEach(change => assertAllowedWhileReceiving(startSlice, change));
   } catch (error) {
-    return {commands, slice, errorMessage: getUserMessage(error)};
+    return {commands, slice: startSlice, errorMessage: getUserMessage(error)};
   }
   return {commands, slice};
 }
 
 /**
  * Predicts a run from `startSlice` without sending anything. Returns one
- * `{step, commands, slice, isRaw, isAfterRaw, errorMessage}` per step, ending
- * with the first step that would fail.
+ * `{step, commands, slice, isRaw, isAfterRaw, errorMessage}` per step. The steps
+ * after one that would fail are included: the slice can change before the run,
+ * and the user must have seen every raw command that it can send.
  */
 export function computeDryRun(steps, startSlice) {
   const predictions = [];
@@ -41,10 +55,8 @@ export function computeDryRun(steps, startSlice) {
   for (const step of steps) {
     const prediction = predictStep(slice, step);
     const isRaw = Boolean(STEP_KINDS[step.kind].listCommands);
-    predictions.push({...prediction, step, isRaw, isAfterRaw});
-    if (prediction.errorMessage) {
-      break;
-    }
+    const errorMessage = isAfterRaw ? undefined : prediction.errorMessage;
+    predictions.push({...prediction, step, isRaw, isAfterRaw, errorMessage});
     slice = prediction.slice;
     isAfterRaw ||= isRaw;
   }

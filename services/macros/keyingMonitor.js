@@ -1,4 +1,6 @@
+import {waitForDelay} from '../../utils/delay';
 import {ignoreRadioError} from '../radio/radioErrors';
+import {createAttributionWindow} from './attributionWindow';
 
 export const STOP_TRANSMIT_COMMANDS = [
   'xmit 0',
@@ -7,9 +9,8 @@ export const STOP_TRANSMIT_COMMANDS = [
   'dvk playback_stop',
 ];
 
-// The interlock status can follow the reply, and CW break-in unkeys between
-// words. A transmission that starts later than this is the operator's own.
-const ATTRIBUTION_WINDOW_MS = 2000;
+// The radio answers "atu start" first and reports the transmission within 1 s.
+const INTERLOCK_DELAY_MS = 1000;
 
 /**
  * Detects from the interlock state that a run's raw step keyed the transmitter,
@@ -17,19 +18,26 @@ const ATTRIBUTION_WINDOW_MS = 2000;
  * `onUnreachable()` reports that the radio cannot be told to stop.
  */
 export function createKeyingMonitor({session, onKeyedChange, onUnreachable}) {
-  // The latest run that sent a raw step: {id, isRunning, isAborted}.
+  const attributionWindow = createAttributionWindow(session);
+  // The latest run with a raw step: {id, isRunning, isAborted, isAnswered}.
   let run = null;
-  let lastActivityAtMs = 0;
+  let interlockDueAtMs = 0;
   let isTransmitting = false;
   let isKeyed = false;
+  let isStopSent = false;
+  let lateStopRequest = null;
 
-  function isActivityRecent() {
-    return Date.now() - lastActivityAtMs < ATTRIBUTION_WINDOW_MS;
+  function isRunActive() {
+    return run !== null && (run.isRunning || attributionWindow.isOpen());
   }
 
-  // True also while the interlock status of a raw step may still be on its way.
+  // The interlock status of a raw step may still be on its way.
+  function isKeyingPending() {
+    return run !== null && !isTransmitting && attributionWindow.isOpen();
+  }
+
   function mayBeKeyed() {
-    return isKeyed || (!isTransmitting && isActivityRecent());
+    return isKeyed || isKeyingPending();
   }
 
   function setKeyed(nextIsKeyed) {
@@ -38,74 +46,139 @@ export function createKeyingMonitor({session, onKeyedChange, onUnreachable}) {
   }
 
   function handleTransmitStart() {
-    if (run && (run.isRunning || isActivityRecent())) {
+    if (isRunActive()) {
+      isStopSent = false;
       setKeyed(true);
       if (run.isAborted) {
-        stopTransmitting();
+        lateStopRequest = stopTransmitting();
       }
     }
   }
 
   function handleTransmitEnd() {
     if (isKeyed) {
-      lastActivityAtMs = run.isAborted ? 0 : Date.now();
+      // CW break-in unkeys between words, unless the stop emptied its buffer.
+      run = isStopSent && !run?.isRunning ? null : run;
+      attributionWindow.restart();
       setKeyed(false);
     }
   }
 
-  session.onView(view => {
-    if (
-      view.isTransmitting === null ||
-      view.isTransmitting === isTransmitting
-    ) {
-      return;
-    }
-    isTransmitting = view.isTransmitting;
-    if (isTransmitting) {
+  function handleView(view) {
+    if (view.isTransmitting === true && !isTransmitting) {
+      isTransmitting = true;
       handleTransmitStart();
-    } else {
+    } else if (view.isTransmitting === false && isTransmitting) {
+      isTransmitting = false;
       handleTransmitEnd();
     }
-  });
+  }
 
+  // The radio counts as keyed until the next connection reports otherwise. That
+  // connection sends stop commands only at the user's request.
+  function handleConnectionEnd() {
+    const isDeliberate = session.getSession().errorMessage === null;
+    isTransmitting = mayBeKeyed() && !(isDeliberate && isStopSent);
+    run = null;
+    isStopSent = false;
+    setKeyed(isTransmitting);
+    if (isKeyed) {
+      onUnreachable();
+    }
+  }
+
+  session.onView(handleView);
+  session.onConnection(connection => connection || handleConnectionEnd());
   session.onSession(({state}) => {
     if (state === 'Disconnected' || state === 'Connecting') {
-      run = null;
-      lastActivityAtMs = 0;
       isTransmitting = false;
       setKeyed(false);
     }
   });
 
-  async function sendStopCommand(command) {
+  async function sendCommand(command) {
     await session.getConnection().sendCommand(command);
   }
 
   /** Sends all stop commands at once and resolves when they have settled. */
   async function stopTransmitting() {
+    isStopSent = true;
     const [unkeyRequest, ...otherRequests] =
-      STOP_TRANSMIT_COMMANDS.map(sendStopCommand);
+      STOP_TRANSMIT_COMMANDS.map(sendCommand);
     await Promise.all([
-      unkeyRequest.catch(() => onUnreachable()),
+      unkeyRequest.catch(() => {
+        isStopSent = false;
+        onUnreachable();
+      }),
       // A radio without the feature refuses "cwx clear" or "dvk playback_stop".
       ...otherRequests.map(request => request.catch(ignoreRadioError)),
     ]);
   }
 
-  function reportRawStep(runId) {
-    run = {id: runId, isRunning: true, isAborted: false};
-    lastActivityAtMs = Date.now();
-  }
-
-  /** Resolves after any transmission of an aborted run was told to stop. */
-  async function reportRunEnd(runId, {isAborted}) {
-    if (run?.id === runId) {
-      run = {id: runId, isRunning: false, isAborted};
-      if (isAborted && isKeyed) {
-        await stopTransmitting();
-      }
+  /** Sends a raw step's `command`; rejects with a RadioError. */
+  async function sendRawCommand(runId, command) {
+    // This run would otherwise inherit a transmission that has to be stopped.
+    if (isKeyingPending() && run.isAborted && !isStopSent) {
+      stopTransmitting();
+    }
+    const sendingRun = {
+      id: runId,
+      isRunning: true,
+      isAborted: false,
+      isAnswered: false,
+    };
+    run = sendingRun;
+    isStopSent = false;
+    attributionWindow.restart();
+    try {
+      await sendCommand(command);
+      sendingRun.isAnswered = true;
+    } catch (error) {
+      sendingRun.isAnswered = error.code !== 'replyTimeout';
+      throw error;
+    } finally {
+      attributionWindow.restart();
+      interlockDueAtMs = Date.now() + INTERLOCK_DELAY_MS;
     }
   }
 
-  return {mayBeKeyed, stopTransmitting, reportRawStep, reportRunEnd};
+  /** Resolves once the radio had time to report the last raw step's keying. */
+  async function waitForInterlock(signal) {
+    const delayMs = Math.min(interlockDueAtMs - Date.now(), INTERLOCK_DELAY_MS);
+    if (delayMs > 0 && isKeyingPending()) {
+      await waitForDelay(delayMs, signal);
+    }
+  }
+
+  /** Stops any transmission of a run that failed or was cancelled. */
+  function reportRunEnd(runId, {isAborted}) {
+    if (run?.id !== runId || !run.isRunning) {
+      return;
+    }
+    Object.assign(run, {isRunning: false, isAborted});
+    // A stalled network can deliver an unanswered command after the app has
+    // given up on the connection, so the stop commands follow it at once.
+    if (isAborted && (isKeyed || (!run.isAnswered && !isTransmitting))) {
+      stopTransmitting();
+    }
+  }
+
+  /** Aborts the run and stops what it may have keyed, before a close. */
+  async function stopBeforeClose() {
+    if (run) {
+      Object.assign(run, {isRunning: false, isAborted: true});
+    }
+    if (mayBeKeyed()) {
+      await stopTransmitting();
+      await lateStopRequest;
+    }
+  }
+
+  return {
+    sendRawCommand,
+    waitForInterlock,
+    reportRunEnd,
+    stopTransmitting,
+    stopBeforeClose,
+  };
 }

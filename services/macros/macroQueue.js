@@ -25,28 +25,17 @@ export function createMacroQueue({session, onChange, onTransmitAlert}) {
   });
   const viewedDryRuns = new Map();
   let hold = null;
-  let isClosing = false;
 
   session.onConnection(connection => {
     if (!connection) {
-      if (keyingMonitor.mayBeKeyed() && !isClosing) {
-        onTransmitAlert();
-      }
       releaseHold();
       runner.cancelAllItems('The connection to the radio was lost.');
     }
-    isClosing = false;
   });
 
   function getTarget() {
     const connection = session.getConnection();
     return {connection, sliceId: connection.controller.getSelectedSlice().id};
-  }
-
-  // Parsing copies the steps and rejects any that the editor would refuse.
-  function enqueueMacro(macro, target) {
-    isClosing = false;
-    runner.addItem(macroSchema.parse(macro), target);
   }
 
   /** Returns the class that `macro` would run as; throws if it cannot run. */
@@ -57,14 +46,16 @@ export function createMacroQueue({session, onChange, onTransmitAlert}) {
 
   /** Queues a Safe macro, or a Caution macro that the user confirmed. */
   function runMacro(macro, {isConfirmed = false} = {}) {
-    const safety = getRunSafety(macro);
+    // Parsing copies the steps and rejects any that the editor would refuse.
+    const macroCopy = macroSchema.parse(macro);
+    const safety = getRunSafety(macroCopy);
     if (safety === 'Guarded' || (safety === 'Caution' && !isConfirmed)) {
       throw new RadioError(
         'confirmationRequired',
         `macro ${macro.id} is ${safety}`,
       );
     }
-    enqueueMacro(macro, {...getTarget(), isConfirmed});
+    runner.addItem(macroCopy, {...getTarget(), isConfirmed});
   }
 
   function markDryRunViewed(macro) {
@@ -82,11 +73,12 @@ export function createMacroQueue({session, onChange, onTransmitAlert}) {
         `macro ${macro.id} has no current dry run`,
       );
     }
+    const macroCopy = macroSchema.parse(macro);
     const target = {...getTarget(), isConfirmed: true};
     releaseHold();
     const timer = setTimeout(() => {
       hold = null;
-      enqueueMacro(macro, target);
+      runner.addItem(macroCopy, target);
       onEnd(true);
     }, HOLD_DURATION_MS);
     hold = {timer, onEnd};
@@ -105,13 +97,11 @@ export function createMacroQueue({session, onChange, onTransmitAlert}) {
    * Cancels everything before the connection is closed on purpose. Close the
    * socket only after this resolves: closing discards unsent stop commands.
    */
-  async function prepareToClose(reason) {
-    isClosing = true;
+  function prepareToClose(reason) {
     releaseHold();
-    await runner.cancelAllItems(reason);
-    if (keyingMonitor.mayBeKeyed()) {
-      await keyingMonitor.stopTransmitting();
-    }
+    const stopRequest = keyingMonitor.stopBeforeClose();
+    runner.cancelAllItems(reason);
+    return stopRequest;
   }
 
   return {

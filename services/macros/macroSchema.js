@@ -27,7 +27,7 @@ export const macroSchema = z
   .object({
     id: z.uuid(),
     name: nameSchema,
-    safety: z.enum(SAFETY_CLASSES),
+    safety: z.enum(SAFETY_CLASSES).catch('Safe'),
     steps: stepsSchema,
     createdAt: z.iso.datetime(),
     updatedAt: z.iso.datetime(),

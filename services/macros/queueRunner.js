@@ -13,6 +13,9 @@ export function createQueueRunner({keyingMonitor, onChange}) {
   const runs = new Map();
   let items = [];
   let lastItemId = 0;
+  // Stays true after Cancel until the step's command, such as a band change,
+  // has settled.
+  let isStepInProgress = false;
 
   function setItems(nextItems) {
     items = nextItems;
@@ -29,33 +32,35 @@ export function createQueueRunner({keyingMonitor, onChange}) {
     runs.get(itemId).abortController.abort();
     runs.delete(itemId);
     updateItem(itemId, {state, error});
-    return keyingMonitor.reportRunEnd(itemId, {isAborted: state !== 'Done'});
+    keyingMonitor.reportRunEnd(itemId, {isAborted: state !== 'Done'});
   }
 
   async function runItem({id, steps}) {
     const {abortController, ...target} = runs.get(id);
     const {signal} = abortController;
-    const onRawCommand = () => keyingMonitor.reportRawStep(id);
+    const context = {...target, signal, runId: id, keyingMonitor};
     let errorMessage = null;
 
+    isStepInProgress = true;
     updateItem(id, {state: 'Running', startedAt: Date.now()});
     try {
       for (let index = 0; index < steps.length && !signal.aborted; index++) {
         updateItem(id, {stepIndex: index});
-        await runStep(steps[index], {...target, signal, onRawCommand});
+        await runStep(steps[index], context);
       }
     } catch (error) {
       errorMessage = getUserMessage(error);
     }
     if (!signal.aborted) {
       finishItem(id, errorMessage ? 'Failed' : 'Done', errorMessage);
-      startNextItem();
     }
+    isStepInProgress = false;
+    startNextItem();
   }
 
   function startNextItem() {
     const nextItem = items.find(isUnfinishedItem);
-    if (nextItem?.state === 'Pending') {
+    if (nextItem && !isStepInProgress) {
       runItem(nextItem);
     }
   }
@@ -85,14 +90,11 @@ export function createQueueRunner({keyingMonitor, onChange}) {
   function cancelItem(itemId) {
     if (runs.has(itemId)) {
       finishItem(itemId, 'Cancelled');
-      startNextItem();
     }
   }
 
   function cancelAllItems(reason) {
-    return Promise.all(
-      [...runs.keys()].map(itemId => finishItem(itemId, 'Cancelled', reason)),
-    );
+    [...runs.keys()].forEach(itemId => finishItem(itemId, 'Cancelled', reason));
   }
 
   function clearFinishedItems() {
