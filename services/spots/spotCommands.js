@@ -9,8 +9,8 @@ const MAX_VALUE_LENGTH = 60;
 const SPOT_COLORS = {New: '#FFFFEB3B', NeededBand: '#FFFF9800'};
 
 // An allowlist: a line ending would start a command, and a space a parameter.
-function encodeUntrustedText(text = '') {
-  return text
+function encodeUntrustedText(text) {
+  return (text ?? '')
     .replace(/[^\w/.,:+<>()?!-]+/g, ' ')
     .slice(0, MAX_VALUE_LENGTH)
     .trim()

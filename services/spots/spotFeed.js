@@ -1,4 +1,5 @@
 import {EventEmitter} from 'eventemitter3';
+import {subscribeToEvent} from '../../utils/events';
 import {getCredentialsError} from '../../utils/spots/credentials';
 import {openClusterSession} from './clusterSession';
 import {createLoginLimiter} from './loginLimiter';
@@ -42,13 +43,6 @@ export function createSpotFeed(net) {
   let failureCount = 0;
   let retryTimer = null;
   let isSuspended = false;
-
-  function subscribe(event, callback) {
-    emitter.on(event, callback);
-    return () => {
-      emitter.off(event, callback);
-    };
-  }
 
   function updateRetryTimer() {
     clearTimeout(retryTimer);
@@ -171,7 +165,7 @@ export function createSpotFeed(net) {
       setState(IDLE_STATE);
     },
     getState: () => state,
-    onSpot: callback => subscribe('spot', callback),
-    onState: callback => subscribe('state', callback),
+    onSpot: callback => subscribeToEvent(emitter, 'spot', callback),
+    onState: callback => subscribeToEvent(emitter, 'state', callback),
   };
 }

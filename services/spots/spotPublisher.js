@@ -38,7 +38,11 @@ export function createSpotPublisher(session) {
   async function removeSpot(key) {
     const {spotIndex} = publishedByKey.get(key);
     publishedByKey.delete(key);
-    if (spotIndex !== undefined) {
+    // The radio can answer a repeated call and frequency with the same index.
+    const isShared = [...publishedByKey.values()].some(
+      entry => entry.spotIndex === spotIndex,
+    );
+    if (spotIndex !== undefined && !isShared) {
       await connection.sendCommand(buildSpotRemoveCommand(spotIndex));
     }
   }
