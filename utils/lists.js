@@ -9,9 +9,9 @@ export function removeItem(items, itemId) {
   return items.filter(({id}) => id !== itemId);
 }
 
-/** Returns a copy with one element moved; `items` if `toIndex` is outside it. */
+/** Returns a copy with one element moved; `items` if an index is outside it. */
 export function moveItem(items, fromIndex, toIndex) {
-  if (toIndex < 0 || toIndex >= items.length) {
+  if (!(fromIndex in items && toIndex in items)) {
     return items;
   }
   const movedItems = items.filter((_, index) => index !== fromIndex);

@@ -22,5 +22,7 @@ export function validateInput(schema, input) {
 
 export function buildCopyName(name) {
   const suffix = ' copy';
-  return name.slice(0, MAX_NAME_LENGTH - suffix.length).trim() + suffix;
+  const prefix = name.slice(0, MAX_NAME_LENGTH - suffix.length);
+  // The cut can fall inside the surrogate pair of an emoji.
+  return prefix.replace(/[\uD800-\uDBFF]$/, '').trim() + suffix;
 }

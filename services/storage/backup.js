@@ -1,5 +1,5 @@
 import {RECORDS} from './recordDefinitions';
-import {isWithinRecordLimit} from './recordStorage';
+import {formatRecord} from './recordStorage';
 
 export const BACKUP_RECORD_NAMES = [
   'layouts',
@@ -15,6 +15,9 @@ const BACKUP_VERSION = 1;
 const MAX_BACKUP_BYTES = 5_000_000;
 const TOO_LARGE = {
   error: 'That file is over 5 MB, so it is not a ShackDial backup.',
+};
+const NOT_UTF8 = {
+  error: 'That file is not UTF-8 text, so it is not a ShackDial backup.',
 };
 
 /** `records` maps each of BACKUP_RECORD_NAMES to its data. None holds a secret. */
@@ -40,13 +43,14 @@ export function parseBackup(text) {
   } catch {
     return {error: 'That file is incomplete, or is not a ShackDial backup.'};
   }
-  if (backup?.format === BACKUP_FORMAT && backup.version > BACKUP_VERSION) {
+  const version = backup?.format === BACKUP_FORMAT ? backup.version : null;
+  if (Number.isInteger(version) && version > BACKUP_VERSION) {
     return {
       error:
         'That backup is from a newer ShackDial. Update this app, then import it.',
     };
   }
-  if (backup?.format !== BACKUP_FORMAT || backup.version !== BACKUP_VERSION) {
+  if (version !== BACKUP_VERSION) {
     return {error: 'That file is not a ShackDial backup.'};
   }
   const records = {};
@@ -62,25 +66,45 @@ export function parseBackup(text) {
   return {records};
 }
 
+// TextDecoder removes a byte order mark. Returns null for another encoding.
+function decodeUtf8(chunks) {
+  const decoder = new TextDecoder('utf-8', {fatal: true});
+  try {
+    return chunks.map(chunk => decoder.decode(chunk, {stream: true})).join('');
+  } catch {
+    return null;
+  }
+}
+
 /** Reads a picked `{sizeBytes, byteChunks}` file; the result is parseBackup's. */
 export async function readBackup({sizeBytes, byteChunks}) {
   if (sizeBytes > MAX_BACKUP_BYTES) {
     return TOO_LARGE;
   }
-  const decoder = new TextDecoder();
-  let text = '';
+  const chunks = [];
+  let byteCount = 0;
   for await (const chunk of byteChunks) {
-    text += decoder.decode(chunk, {stream: true});
+    chunks.push(chunk);
+    byteCount += chunk.length;
     // A document provider does not always report the size.
-    if (text.length > MAX_BACKUP_BYTES) {
+    if (byteCount > MAX_BACKUP_BYTES) {
       return TOO_LARGE;
     }
   }
-  return parseBackup(text);
+  const text = decodeUtf8(chunks);
+  return text === null ? NOT_UTF8 : parseBackup(text);
+}
+
+// A built-in layout that was never changed is not the user's work. Keeping it
+// would bring it back on every new device after the user deleted it.
+function isUnchangedDefault({defaultData}, item) {
+  return defaultData.items.some(
+    defaultItem => JSON.stringify(defaultItem) === JSON.stringify(item),
+  );
 }
 
 function mergeRecord(name, currentData, importedData) {
-  const {label} = RECORDS[name];
+  const {label, normalizeItems} = RECORDS[name];
   if (!importedData.items) {
     return {name, label, data: importedData};
   }
@@ -92,23 +116,24 @@ function mergeRecord(name, currentData, importedData) {
     (currentItem ? replacedNames : addedNames).push((currentItem ?? item).name);
     itemsById.delete(item.id);
   }
+  const keptItems = [...itemsById.values()].filter(
+    item => !isUnchangedDefault(RECORDS[name], item),
+  );
   // Imported items come first, so that the backup's active layouts stay active.
-  const data = RECORDS[name].schema.parse({
-    items: [...importedData.items, ...itemsById.values()],
-  });
+  const data = {items: normalizeItems([...importedData.items, ...keptItems])};
   return {name, label, data, addedNames, replacedNames};
 }
 
 /**
  * Returns `{changes}` or `{error}`. A change is `{name, label, data}`; for a list
- * it also has `addedNames` and `replacedNames`. No item is ever removed.
+ * it also has `addedNames` and `replacedNames`. No item of the user's is removed.
  */
 export function planImport(currentRecords, importedRecords) {
   const changes = BACKUP_RECORD_NAMES.map(name =>
     mergeRecord(name, currentRecords[name], importedRecords[name]),
   );
   const oversizedChange = changes.find(
-    ({data}) => !isWithinRecordLimit(JSON.stringify(data)),
+    ({name, data}) => formatRecord(RECORDS[name], data) === null,
   );
   return oversizedChange
     ? {

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import {goalSchema} from '../../utils/awards/goals';
+import {BAND_NAMES} from '../../utils/awards/qsos';
 import {layoutSchema, normalizeLayouts} from '../../utils/layouts/layouts';
 import {MODE_GROUPS} from '../../utils/modes';
 import {DEFAULT_PREFS, prefsSchema} from '../../utils/prefs';
@@ -25,6 +26,7 @@ function defineList(itemSchema, normalizeItems = items => items) {
         .transform(items => normalizeItems(items)),
     }),
     defaultData: {items: normalizeItems([])},
+    normalizeItems,
     salvageData(data) {
       const validItems = (Array.isArray(data?.items) ? data.items : [])
         .map(item => itemSchema.safeParse(item).data)
@@ -79,7 +81,7 @@ export const RECORDS = {
     label: 'spot filters',
     version: 1,
     schema: z.object({
-      bands: z.array(z.string()),
+      bands: z.array(z.enum(BAND_NAMES)),
       modeGroups: z.array(z.enum(MODE_GROUPS)),
       maxAgeMinutes: z.int().positive(),
       isNeededOnly: z.boolean(),

@@ -1,9 +1,13 @@
 const KEY_PREFIX = 'shackdial/';
 // Android stores a larger value, but cannot read a row over 2 MB back.
-const MAX_RECORD_LENGTH = 1_500_000;
+const MAX_RECORD_BYTES = 1_500_000;
 
-export function isWithinRecordLimit(text) {
-  return text.length <= MAX_RECORD_LENGTH;
+/** Returns the text that stores `data`, or null when it is too large. */
+export function formatRecord({version}, data) {
+  const text = JSON.stringify({version, data});
+  return new TextEncoder().encode(text).length <= MAX_RECORD_BYTES
+    ? text
+    : null;
 }
 
 function parseEnvelope(text) {
@@ -22,15 +26,16 @@ export function createRecordStorage({storage, onError}) {
   // Writing one of these would destroy a stored value that has no copy.
   const readOnlyNames = new Set();
 
-  async function saveRecord({name, label, version}, data) {
+  async function saveRecord(definition, data) {
+    const {name, label} = definition;
     if (readOnlyNames.has(name)) {
       onError(
         `Changes to your ${label} are not being saved. Restart ShackDial and try again.`,
       );
       return;
     }
-    const text = JSON.stringify({version, data});
-    if (!isWithinRecordLimit(text)) {
+    const text = formatRecord(definition, data);
+    if (text === null) {
       onError(`Your ${label} are too large to save. Delete some of them.`);
       return;
     }

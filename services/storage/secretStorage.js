@@ -1,8 +1,18 @@
+import * as z from 'zod';
+
 const SECRET_KEYS = {
   logbookApiKey: 'shackdial.logbookApiKey',
   spotFeedPassword: 'shackdial.spotFeedPassword',
 };
 const FORMAT_VERSION = 1;
+
+const entrySchema = z
+  .object({
+    version: z.literal(FORMAT_VERSION),
+    server: z.string(),
+    secret: z.string(),
+  })
+  .nullable();
 
 /**
  * Keeps secrets in `secureStore` (expo-secure-store). Each is stored with the
@@ -12,9 +22,8 @@ export function createSecretStorage({secureStore, onError}) {
   /** Resolves the secret for `server`, or '' when there is none. */
   async function readSecret(name, server) {
     try {
-      const entry = JSON.parse(
-        await secureStore.getItemAsync(SECRET_KEYS[name]),
-      );
+      const text = await secureStore.getItemAsync(SECRET_KEYS[name]);
+      const entry = entrySchema.parse(JSON.parse(text));
       return entry?.server === server ? entry.secret : '';
     } catch {
       onError(

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import {MODE_GROUPS} from '../modes';
+import {nameSchema} from '../validation';
 import {AWARD_PROGRAMS, PROGRAM_NAMES} from './programs';
 import {BAND_NAMES, parseBandName, parseModeGroup} from './qsos';
 import {
@@ -8,20 +9,11 @@ import {
   MAX_REFERENCE_COUNT,
 } from './referenceList';
 
-export const MAX_GOAL_NAME_LENGTH = 40;
-
 /** A stored goal. Empty `bands` or `modes` means all. */
 export const goalSchema = z
   .object({
     id: z.string().min(1),
-    name: z
-      .string()
-      .trim()
-      .min(1, 'Enter a name.')
-      .max(
-        MAX_GOAL_NAME_LENGTH,
-        `Use at most ${MAX_GOAL_NAME_LENGTH} characters.`,
-      ),
+    name: nameSchema,
     program: z.enum(PROGRAM_NAMES),
     bands: z.array(z.enum(BAND_NAMES)),
     modes: z.array(z.enum(MODE_GROUPS)),

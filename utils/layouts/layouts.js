@@ -27,8 +27,13 @@ export const layoutSchema = z
     'Its tiles overlap or do not fit the grid.',
   );
 
+// Parsing gives it the key order of a loaded layout, so their JSON is equal.
+function defineLayout(fields, tiles) {
+  return layoutSchema.parse(replaceTiles(fields, tiles));
+}
+
 export const DEFAULT_LAYOUTS = {
-  phone: replaceTiles(
+  phone: defineLayout(
     {
       id: '6f1d1a10-0000-4000-8000-000000000001',
       name: 'Phone',
@@ -44,7 +49,7 @@ export const DEFAULT_LAYOUTS = {
       {type: 'receive', w: 4, h: 2},
     ],
   ),
-  tablet: replaceTiles(
+  tablet: defineLayout(
     {
       id: '6f1d1a10-0000-4000-8000-000000000002',
       name: 'Tablet',

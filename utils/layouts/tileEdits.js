@@ -47,6 +47,9 @@ export function moveTile(layout, type, toIndex) {
 /** `delta` is `{w, h}` in columns and rows; either may be absent. */
 export function resizeTile(layout, type, delta) {
   const tile = findTile(layout, type);
+  if (!tile) {
+    return layout;
+  }
   const w = clampNumber(
     tile.w + (delta.w ?? 0),
     ...getSizeLimits(layout, tile).w,

@@ -5,6 +5,7 @@ import storedValues from '../../fixtures/awardIndex.v1.json';
 import {buildIndex, createParkQsos} from '../../support/awardFixtures';
 import {createMemoryStorage} from '../../support/memoryStorage';
 import {assertProperty} from '../../support/properties';
+import {buildStoredValues} from '../../support/storedFixtures';
 
 const MANIFEST_KEY = 'shackdial/awardIndex/manifest';
 const FIRST_CHUNK_KEY = 'shackdial/awardIndex/1/0';
@@ -50,12 +51,7 @@ function rejectParkChunks(value) {
 }
 
 test('opens the version 1 format', async () => {
-  const values = new Map(
-    Object.entries(storedValues).map(([key, value]) => [
-      key,
-      JSON.stringify(value),
-    ]),
-  );
+  const values = buildStoredValues(storedValues);
   expect(await loadSnapshot(values)).toEqual({
     ...storedValues[MANIFEST_KEY].metadata,
     awardIndex: buildIndex([
