@@ -27,6 +27,11 @@ module.exports = {
     infoPlist: {
       NSLocalNetworkUsageDescription:
         'ShackDial uses your local network to find and control your radio.',
+      // A development build loads its bundle from the local network over HTTP.
+      NSAppTransportSecurity: {
+        NSAllowsArbitraryLoads: false,
+        NSAllowsLocalNetworking: true,
+      },
     },
   },
   android: {
@@ -41,6 +46,11 @@ module.exports = {
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
+      // react-native-tcp-socket needs it only for its `interface` option.
+      'android.permission.CHANGE_NETWORK_STATE',
+      // expo-secure-store needs these only for `requireAuthentication`.
+      'android.permission.USE_BIOMETRIC',
+      'android.permission.USE_FINGERPRINT',
     ],
   },
   plugins: [
