@@ -78,9 +78,16 @@ function applySliceStatus(state, {words, fields}) {
   if (index === undefined || index < 0) {
     return state;
   }
-  return fields.in_use === '0'
-    ? {...state, slicesByIndex: omitKey(state.slicesByIndex, index)}
-    : patchSlice(state, index, parseSliceFields(fields));
+  if (fields.in_use === '0') {
+    return {...state, slicesByIndex: omitKey(state.slicesByIndex, index)};
+  }
+  const slice = state.slicesByIndex[index];
+  const patch = parseSliceFields(fields);
+  // The radio repeats snapshots and reports many keys that the app does not read.
+  const isUnchanged = Object.keys(patch).every(
+    property => patch[property] === slice?.[property],
+  );
+  return isUnchanged ? state : patchSlice(state, index, patch);
 }
 
 function applyClientStatus(state, {words, fields}) {

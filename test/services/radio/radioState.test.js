@@ -78,6 +78,15 @@ describe('slices', () => {
     ).toEqual([]);
   });
 
+  test.each(['slice 3 mode=DIGL nr=0', 'slice 3 dax=1'])(
+    'returns the same state for "%s"',
+    body => {
+      const state = reduceStatuses(SLICE_STATUS);
+
+      expect(applyStatus(state, parseRadioLine(`S0|${body}`))).toBe(state);
+    },
+  );
+
   test('orders the slices by letter', () => {
     const slices = listSlicesAfter(
       'slice 4 RF_frequency=7.1 client_handle=0xAB12 index_letter=A',
