@@ -19,11 +19,11 @@ export default function ValueSlider({
     <Slider
       role="slider"
       accessibilityLabel={label}
-      value={dragStartValue ?? value}
-      minimumValue={min}
-      maximumValue={max}
+      // The library treats a value of 0 as absent, so its range must start at 0.
+      value={(dragStartValue ?? value) - min}
+      maximumValue={max - min}
       step={step}
-      onValueChange={onChange}
+      onValueChange={position => onChange(Math.round(position) + min)}
       onSlidingStart={() => setDragStartValue(value)}
       onSlidingComplete={() => setDragStartValue(null)}
       minimumTrackTintColor={COLORS.accent}

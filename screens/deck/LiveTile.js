@@ -6,6 +6,7 @@ import {TILE_PADDING, TILE_TYPES} from '../../utils/layouts/tileTypes';
 import {TILE_COMPONENTS} from './tiles';
 
 const TITLE_HEIGHT = 22;
+const MIN_TITLED_HEIGHT_RATIO = 1.5;
 
 /** A working tile. It shows its title when it has the height to spare. */
 export default function LiveTile({frame: {type, ...position}}) {
@@ -15,7 +16,8 @@ export default function LiveTile({frame: {type, ...position}}) {
   const width = position.width - 2 * TILE_PADDING;
   const height = position.height - 2 * TILE_PADDING;
   const hasTitle =
-    !isUntitled && height - TITLE_HEIGHT >= getMinContentHeight(width);
+    !isUntitled &&
+    height >= MIN_TITLED_HEIGHT_RATIO * getMinContentHeight(width);
 
   return (
     <View
@@ -40,5 +42,5 @@ export default function LiveTile({frame: {type, ...position}}) {
 const styles = StyleSheet.create({
   tile: {position: 'absolute', padding: TILE_PADDING},
   lost: {opacity: 0.5},
-  title: {height: TITLE_HEIGHT, paddingTop: 2, paddingLeft: 6},
+  title: {flexShrink: 0, height: TITLE_HEIGHT, paddingTop: 2, paddingLeft: 6},
 });

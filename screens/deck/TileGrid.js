@@ -26,6 +26,8 @@ export default function TileGrid({layout, TileComponent}) {
   return (
     <View style={sharedStyles.fill} onLayout={handleLayout}>
       <ScrollView
+        persistentScrollbar
+        indicatorStyle="white"
         scrollEnabled={height > viewport.height}
         contentContainerStyle={{height}}>
         {frames.map(frame => (

@@ -8,11 +8,11 @@ import StyledText from '../../components/base/StyledText';
 
 export default function HelpPage({
   page: {title, icon, text, legend},
-  width,
+  size,
   isCurrent,
 }) {
   return (
-    <View style={{width}} aria-hidden={!isCurrent}>
+    <View style={size} aria-hidden={!isCurrent}>
       <ScrollView contentContainerStyle={styles.page}>
         {icon ? (
           <Icon name={icon} size={80} color="accent" />

@@ -12,7 +12,7 @@ import HelpPage from './HelpPage';
 import {HELP_PAGES} from './helpPages';
 
 export default function HelpScreen() {
-  const [{width}, handleLayout] = useElementSize(useWindowDimensions());
+  const [{width, height}, handleLayout] = useElementSize(useWindowDimensions());
   const [pageIndex, setPageIndex] = useState(0);
   const pagerRef = useRef(null);
   const isLastPage = pageIndex === HELP_PAGES.length - 1;
@@ -27,6 +27,7 @@ export default function HelpScreen() {
       <ScreenHeader title="Help" onBack={router.back} />
       <ScrollView
         ref={pagerRef}
+        style={sharedStyles.fill}
         horizontal
         pagingEnabled
         showsHorizontalScrollIndicator={false}
@@ -42,7 +43,7 @@ export default function HelpScreen() {
           <HelpPage
             key={page.title}
             page={page}
-            width={width}
+            size={{width, height}}
             isCurrent={index === pageIndex}
           />
         ))}

@@ -1,7 +1,6 @@
 import {router} from 'expo-router';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {COLORS} from '../../assets/constants/colors';
-import {sharedStyles} from '../../assets/styles/shared';
 import Icon from '../../components/base/Icon';
 import StyledText from '../../components/base/StyledText';
 import TouchTarget from '../../components/base/TouchTarget';
@@ -17,7 +16,7 @@ function Chip({title, icon, isActive, ...targetProps}) {
     <TouchTarget
       label={title}
       onPress={() => openSheet(SpotFilterSheet)}
-      style={sharedStyles.centered}
+      style={styles.target}
       {...targetProps}>
       <View style={[styles.chip, isActive && styles.active]}>
         <StyledText variant="caption" color={color} isFixed>
@@ -75,13 +74,15 @@ export default function FilterChips({goal}) {
 }
 
 const styles = StyleSheet.create({
-  chips: {gap: 4},
+  chips: {flexGrow: 1, gap: 4},
+  target: {flexGrow: 1, justifyContent: 'center'},
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: 4,
     height: 32,
-    paddingHorizontal: 9,
+    paddingHorizontal: 6,
+    justifyContent: 'center',
     borderRadius: 16,
     backgroundColor: COLORS.raisedSurface,
   },

@@ -89,7 +89,7 @@ async function visitMacros(actions) {
   await fillField('Name', 'CW 20m');
   await showView('macro-editor');
   await actions.dragElement(page.getByTestId('step-handle').first(), 75);
-  await findControl(/^Step 2: Set mode/).waitFor();
+  await findControl(/^Step [2-5]: Set mode/).waitFor();
   await tapControls('Save', 'Save current settings as a macro', 'Caution');
   await fillField('Name', 'Evening net');
   await tapControls('Save', 'New macro');

@@ -15,6 +15,7 @@ function enqueueTransition(transition) {
  * receives them at the start and again after "Delete all data".
  */
 export function startRuntime(dependencies, {onServices, onError}) {
+  const {storage, secureStore} = dependencies;
   let services = null;
 
   async function launchServices() {
@@ -28,8 +29,10 @@ export function startRuntime(dependencies, {onServices, onError}) {
   async function deleteAllData() {
     await services.close();
     const results = await Promise.allSettled([
-      dependencies.storage.clear(),
-      deleteAllSecrets(dependencies.secureStore),
+      storage
+        .getAllKeys()
+        .then(keys => keys.length && storage.multiRemove(keys)),
+      deleteAllSecrets(secureStore),
     ]);
     await launchServices();
     if (results.some(({status}) => status === 'rejected')) {

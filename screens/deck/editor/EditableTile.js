@@ -18,10 +18,11 @@ import {openSheet} from '../../../store/useSheetStore';
 import {findNearestFrameIndex} from '../../../utils/layouts/grid';
 import {moveTile, removeTile} from '../../../utils/layouts/tileEdits';
 import {TILE_TYPES} from '../../../utils/layouts/tileTypes';
+import TileMessage from '../tiles/TileMessage';
 
 export default function EditableTile({frame, frames}) {
   const {type, ...position} = frame;
-  const {label} = TILE_TYPES[type];
+  const {label, description} = TILE_TYPES[type];
   const index = frames.indexOf(frame);
   const dragOffset = useSharedValue(null);
   const moveToIndex = toIndex => editLayoutDraft(moveTile, type, toIndex);
@@ -99,6 +100,9 @@ export default function EditableTile({frame, frames}) {
           onPress={() => editLayoutDraft(removeTile, type)}
         />
       </View>
+      {frame.height >= 2 * TOUCH_SIZE && (
+        <TileMessage>{description}</TileMessage>
+      )}
     </Animated.View>
   );
 }
