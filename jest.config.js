@@ -24,7 +24,11 @@ function createPlatformProject(platform) {
       '^(react-native-gesture-handler)/(ReanimatedSwipeable)$':
         '$1/src/components/$2',
     },
-    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFiles: [
+      '@testing-library/react-native/dont-cleanup-after-each',
+      'react-native-gesture-handler/jestSetup',
+    ],
+    setupFilesAfterEnv: ['./test/support/app/setup.js'],
   };
 }
 

@@ -53,7 +53,10 @@ const logbook = createFakeLogbook({
 globalThis.standIns = {shack, cabin, cluster, logbook};
 
 const secureStore = createFakeSecureStore(AsyncStorage);
-const loginsStored = storeTestLogins({storage: AsyncStorage, secureStore});
+const loginsStored = AsyncStorage.getItem('shackdial/spotFeed').then(
+  storedFeed =>
+    storedFeed ?? storeTestLogins({storage: AsyncStorage, secureStore}),
+);
 
 registerApp({
   net: network.net,

@@ -10,11 +10,8 @@ export const TEST_FEED = {
 export const TEST_LOGBOOK_URL = 'https://log.example/wavelog';
 export const TEST_API_KEY = 'wl0000000000dea';
 
-/** Links the stand-in cluster node and logbook when nothing is stored yet. */
+/** Links the stand-in cluster node and logbook. */
 export async function storeTestLogins({storage, secureStore}) {
-  if ((await storage.getAllKeys()).some(key => key.startsWith('shackdial'))) {
-    return;
-  }
   const {saveRecord} = createRecordStorage({storage, onError: console.error});
   const {writeSecret} = createSecretStorage({
     secureStore,
