@@ -78,11 +78,14 @@ export function createKeyingMonitor({session, onKeyedChange, onUnreachable}) {
   // connection sends stop commands only at the user's request.
   function handleConnectionEnd() {
     const isDeliberate = session.getSession().errorMessage === null;
+    // The operator's transmission may have ended before the raw step arrived.
+    const isEffectUnknown =
+      !isDeliberate && run !== null && attributionWindow.isOpen();
     isTransmitting = mayBeKeyed() && !(isDeliberate && isStopSent);
     run = null;
     isStopSent = false;
     setKeyed(isTransmitting);
-    if (isKeyed) {
+    if (isKeyed || isEffectUnknown) {
       onUnreachable();
     }
   }

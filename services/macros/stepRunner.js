@@ -1,6 +1,11 @@
 import {waitForDelay} from '../../utils/delay';
 import {TRANSMIT_POLICIES} from '../radio/controls/changeGuard';
+import {RadioError} from '../radio/radioErrors';
 import {STEP_KINDS} from './stepKinds';
+
+// After a longer silence, the connection can become Lost before the reply times
+// out. The command could then arrive late, with no stop command behind it.
+const MAX_SILENCE_BEFORE_RAW_MS = 2500;
 
 function isRefusedOnAir({kind, value}, {connection, sliceId, isConfirmed}) {
   const {planChanges, needsCaution} = STEP_KINDS[kind];
@@ -30,6 +35,10 @@ async function sendStepCommands(
   [rawCommand, ...queryCommands],
   {connection, runId, keyingMonitor},
 ) {
+  const silenceMs = Date.now() - connection.getLastLineAtMs();
+  if (silenceMs > MAX_SILENCE_BEFORE_RAW_MS) {
+    throw new RadioError('silenceTimeout', `no line for ${silenceMs} ms`);
+  }
   connection.model.markSent(null);
   await keyingMonitor.sendRawCommand(runId, rawCommand);
   for (const command of queryCommands) {

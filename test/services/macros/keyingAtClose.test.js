@@ -91,6 +91,14 @@ describe('a lost connection', () => {
     expect(onTransmitAlert).toHaveBeenCalledTimes(1);
   });
 
+  test("alerts directly after a raw step during the operator's transmission", async () => {
+    const fixture = await connectQueueFixture();
+    await fixture.setTransmitting(true);
+    await fixture.runGuardedSteps(KEYING_STEPS);
+    await dropConnection(fixture);
+    expect(fixture.onTransmitAlert).toHaveBeenCalledTimes(1);
+  });
+
   test('does not alert 2000 ms after a raw step that did not key', async () => {
     const fixture = await startRunFixture(LATE_KEYING_STEPS);
     await advanceTime(2000);

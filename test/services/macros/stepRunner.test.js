@@ -84,6 +84,17 @@ test('shows the effect of a raw slice command that has no echo', async () => {
   expect(getSlice().frequencyHz).toBe(14_100_000);
 });
 
+test('sends no raw command after 3000 ms without a line from the radio', async () => {
+  const {radio, runGuardedSteps, queueState} = await connectQueueFixture();
+  radio.setSilent(true);
+  await advanceTime(1500);
+  await runGuardedSteps([['raw', 'xmit 1']]);
+  expect(queueState.items).toMatchObject([
+    {state: 'Failed', error: 'The radio stopped answering.'},
+  ]);
+  expect(radio.receivedCommands).toEqual([]);
+});
+
 test('does not key during the band change of a cancelled item', async () => {
   const {radio, runSteps, runGuardedSteps, cancelItem} =
     await connectQueueFixture();
