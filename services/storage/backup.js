@@ -13,6 +13,9 @@ export const BACKUP_RECORD_NAMES = [
 const BACKUP_FORMAT = 'shackdial-backup';
 const BACKUP_VERSION = 1;
 const MAX_BACKUP_BYTES = 5_000_000;
+// `safeParse` collects every issue, which takes over a minute for a million
+// of them, whereas `validate` stops at the first.
+const MAX_DESCRIBED_LENGTH = 50_000;
 const TOO_LARGE = {
   error: 'That file is over 5 MB, so it is not a ShackDial backup.',
 };
@@ -55,9 +58,12 @@ export function parseBackup(text) {
   }
   const records = {};
   for (const name of BACKUP_RECORD_NAMES) {
-    const {data, error} = RECORDS[name].schema.safeParse(
-      backup.records?.[name],
-    );
+    const {label, schema} = RECORDS[name];
+    const record = backup.records?.[name];
+    if (text.length > MAX_DESCRIBED_LENGTH && !schema.validate(record)) {
+      return {error: `The ${label} in that backup are not valid.`};
+    }
+    const {data, error} = schema.safeParse(record);
     if (error) {
       return {error: describeIssue(RECORDS[name], error.issues[0])};
     }

@@ -96,6 +96,21 @@ describe('reading', () => {
     });
   });
 
+  test('refuses a large invalid record without listing its issues', () => {
+    expect(
+      parseEditedBackup(
+        ['records', 'macros', 'items'],
+        Array(100_000).fill({}),
+      ),
+    ).toEqual({error: 'The macros in that backup are not valid.'});
+  });
+
+  test('opens a large valid record whole', () => {
+    const macros = Array.from({length: 500}, () => buildMacro([['wait', 1]]));
+    const {records} = parseEditedBackup(['records', 'macros', 'items'], macros);
+    expect(records.macros.items).toEqual(macros);
+  });
+
   test('recomputes the class of a macro', () => {
     const {records} = parseEditedBackup([...RAW_MACRO_PATH, 'safety'], 'Safe');
     expect(records.macros.items[1].safety).toBe('Guarded');
