@@ -1,19 +1,16 @@
 import {EventEmitter} from 'eventemitter3';
 
-const FIRST_EPHEMERAL_PORT = 49_152;
-
 /**
  * Returns a replacement for the `dgram` module that opens no real socket.
  * `deliverPacket(port, bytes)` passes a datagram to the sockets bound to `port`.
  */
 export function createMemoryDgram() {
   const portsBySocket = new Map();
-  let nextEphemeralPort = FIRST_EPHEMERAL_PORT;
 
   function createSocket() {
     const socket = Object.assign(new EventEmitter(), {
       bind(port) {
-        portsBySocket.set(socket, port || nextEphemeralPort++);
+        portsBySocket.set(socket, port);
         Promise.resolve().then(() => socket.emit('listening'));
       },
       address: () => ({port: portsBySocket.get(socket)}),

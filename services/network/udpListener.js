@@ -8,16 +8,28 @@ export function openUdpListener(
 ) {
   let socket = null;
   let isClosed = false;
+  let isBinding = false;
 
   function close() {
     if (!isClosed) {
       isClosed = true;
       socket?.off('message', onMessage);
-      socket?.close();
+      if (!isBinding) {
+        socket?.close();
+      }
     }
   }
 
+  // Android runs bind and close on different threads, so close waits for bind.
+  function finishBinding() {
+    if (isBinding && isClosed) {
+      socket.close();
+    }
+    isBinding = false;
+  }
+
   function handleError(error) {
+    finishBinding();
     if (!isClosed) {
       close();
       onError(error);
@@ -33,6 +45,7 @@ export function openUdpListener(
   }
 
   function handleListening() {
+    finishBinding();
     if (isClosed) {
       return;
     }
@@ -52,6 +65,7 @@ export function openUdpListener(
     socket.on('error', handleError);
     socket.on('message', onMessage);
     socket.once('listening', handleListening);
+    isBinding = true;
     socket.bind(port);
   } catch (error) {
     handleError(error);

@@ -3,6 +3,13 @@ import {parseMeterPacket} from './protocol/vitaPackets';
 import {ignoreRadioError} from './radioErrors';
 
 const STALE_LEVEL_MS = 2000;
+const FIRST_DYNAMIC_PORT = 49_152;
+const DYNAMIC_PORT_COUNT = 16_384;
+
+// On Android, react-native-udp reports the requested port, so it cannot be 0.
+function pickDynamicPort() {
+  return FIRST_DYNAMIC_PORT + Math.floor(Math.random() * DYNAMIC_PORT_COUNT);
+}
 
 /** Keeps `sliceIndexByMeterId` current from a `meter` status. */
 function applyMeterStatus(sliceIndexByMeterId, {words, fields}) {
@@ -54,7 +61,7 @@ function openMeterStream(connection, onLevel) {
     }
   });
   const listener = openUdpListener(connection.transport.dgram, {
-    port: 0,
+    port: pickDynamicPort(),
     onListening(port) {
       isListening = true;
       sendOptional(`client udpport ${port}`);

@@ -98,6 +98,7 @@ test('leaves no socket or timer after it stops', async () => {
   announceRadio();
 
   discovery.stopListening();
+  await jest.advanceTimersByTimeAsync(0);
 
   expect([dgram.countOpenSockets(), jest.getTimerCount()]).toEqual([0, 0]);
 });

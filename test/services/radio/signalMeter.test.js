@@ -3,6 +3,8 @@ import {advanceTime, createRadioFixture} from '../../support/radioFixtures';
 import {buildMeterDatagram} from '../../support/radioPackets';
 
 jest.useFakeTimers();
+// Makes the meter pick the first dynamic port.
+jest.spyOn(Math, 'random').mockReturnValue(0);
 
 // Meter 24 (slice 0) is at -73 dBm, 25 (slice 1) at -128 dBm and 40 at -64 dBm.
 const METER_PACKET = buildMeterDatagram('0018db800019c0000028e000');
@@ -103,7 +105,7 @@ test('replaces its socket and subscribes again after a reconnect', async () => {
   await advanceTime(1000);
 
   expect(radio.takeCommands().slice(-2)).toEqual([
-    'client udpport 49153',
+    'client udpport 49152',
     'sub meter all',
   ]);
   expect(transport.dgram.countOpenSockets()).toBe(1);
