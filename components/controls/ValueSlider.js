@@ -1,8 +1,12 @@
 import Slider from '@react-native-community/slider';
 import {useState} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {COLORS} from '../../assets/constants/colors';
 import {TOUCH_SIZE} from '../../assets/constants/spacing';
+import {clampNumber} from '../../utils/numbers';
+import {buildActionProps} from './accessibilityActions';
+
+const MIN_SCREEN_READER_STEP = 5;
 
 export default function ValueSlider({
   label,
@@ -11,26 +15,46 @@ export default function ValueSlider({
   max = 100,
   step = 1,
   onChange,
-  style,
 }) {
-  // A `value` that changes during a drag makes the native thumb jump back.
-  const [dragStartValue, setDragStartValue] = useState(null);
+  // Returning from this to `value` moves the thumb back after a refused change.
+  const [dragPosition, setDragPosition] = useState(null);
+
+  function handlePosition(position) {
+    setDragPosition(previous => (previous === null ? null : position));
+    onChange(Math.round(position) + min);
+  }
+
+  function adjustValue(direction) {
+    const delta = direction * Math.max(step, MIN_SCREEN_READER_STEP);
+    onChange(clampNumber(value + delta, min, max));
+  }
+
+  // The library's own view does not pass VoiceOver's adjustments on.
   return (
-    <Slider
-      role="slider"
-      accessibilityLabel={label}
-      // The library treats a value of 0 as absent, so its range must start at 0.
-      value={(dragStartValue ?? value) - min}
-      maximumValue={max - min}
-      step={step}
-      onValueChange={position => onChange(Math.round(position) + min)}
-      onSlidingStart={() => setDragStartValue(value)}
-      onSlidingComplete={() => setDragStartValue(null)}
-      minimumTrackTintColor={COLORS.accent}
-      maximumTrackTintColor={COLORS.track}
-      thumbTintColor={COLORS.accent}
-      style={[styles.slider, style]}
-    />
+    <View
+      accessible
+      accessibilityRole="adjustable"
+      aria-label={label}
+      aria-valuetext={String(value)}
+      {...buildActionProps({
+        increment: {onAction: () => adjustValue(1)},
+        decrement: {onAction: () => adjustValue(-1)},
+      })}>
+      <Slider
+        aria-hidden
+        // The library treats a value of 0 as absent, so its range must start at 0.
+        value={dragPosition ?? value - min}
+        maximumValue={max - min}
+        step={step}
+        onValueChange={handlePosition}
+        onSlidingStart={setDragPosition}
+        onSlidingComplete={() => setDragPosition(null)}
+        minimumTrackTintColor={COLORS.accent}
+        maximumTrackTintColor={COLORS.track}
+        thumbTintColor={COLORS.accent}
+        style={styles.slider}
+      />
+    </View>
   );
 }
 

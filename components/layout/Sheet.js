@@ -6,6 +6,7 @@ import {COLORS} from '../../assets/constants/colors';
 import {SCREEN_PADDING} from '../../assets/constants/spacing';
 import {sharedStyles} from '../../assets/styles/shared';
 import {useBackButton} from '../../hooks/useBackButton';
+import {useElementSize} from '../../hooks/useElementSize';
 import {
   FieldFocusContext,
   useFocusedFieldScroll,
@@ -27,7 +28,7 @@ export default function Sheet({
   children,
 }) {
   const insets = useSafeAreaInsets();
-  const {width} = useWindowDimensions();
+  const [{width, height}, handleLayout] = useElementSize(useWindowDimensions());
   const scrollRef = useRef(null);
   const contentRef = useRef(null);
   const {reportFocus, revealField} = useFocusedFieldScroll(
@@ -44,7 +45,11 @@ export default function Sheet({
   useBackButton(requestClose);
 
   return (
-    <View style={sharedStyles.fill} onAccessibilityEscape={requestClose}>
+    <View
+      style={sharedStyles.fill}
+      collapsable={false}
+      onLayout={handleLayout}
+      onAccessibilityEscape={requestClose}>
       <Pressable
         aria-hidden
         tabIndex={-1}
@@ -57,7 +62,9 @@ export default function Sheet({
         // Sliders and the hold button need their touches; the handle still drags.
         enableContentPanningGesture={false}
         enableOverDrag={false}
-        topInset={insets.top + TOP_CLEARANCE}
+        // With topInset instead, a full-height sheet would be at position 0,
+        // which the library ignores when the keyboard shrinks its container.
+        maxDynamicContentSize={height - insets.top - TOP_CLEARANCE}
         onClose={onClose}
         style={{marginHorizontal: Math.max((width - MAX_SHEET_WIDTH) / 2, 0)}}
         backgroundStyle={styles.background}

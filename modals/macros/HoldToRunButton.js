@@ -75,6 +75,8 @@ export default function HoldToRunButton({macro, onQueued}) {
         role="button"
         aria-label="Hold to run"
         accessibilityHint="Runs the macro after 1.5 seconds unless you activate it again"
+        // VoiceOver sends a tap, and TalkBack the activate action.
+        onAccessibilityTap={toggleHold}
         {...buildActionProps({activate: {onAction: toggleHold}})}
         style={[sharedStyles.centered, styles.button]}>
         <Animated.View style={[styles.fill, fillStyle]} />

@@ -16,7 +16,15 @@ export const TABS = {
 
 export default function TabBar({state, navigation, insets}) {
   return (
-    <View style={[styles.bar, {paddingBottom: insets.bottom}]}>
+    <View
+      style={[
+        styles.bar,
+        {
+          paddingBottom: insets.bottom,
+          paddingLeft: insets.left,
+          paddingRight: insets.right,
+        },
+      ]}>
       {state.routes.map(({name, params}, index) => {
         const {title, icon} = TABS[name];
         const color = index === state.index ? 'accent' : 'secondaryText';
@@ -50,5 +58,6 @@ const styles = StyleSheet.create({
     backgroundColor: COLORS.key,
   },
   tab: {flex: 1, maxWidth: 130, height: TAB_BAR_HEIGHT},
-  title: {fontSize: 11},
+  // With a fixed line height, iOS can shrink fitted text to its minimum.
+  title: {fontSize: 11, lineHeight: undefined, marginTop: 2},
 });

@@ -39,6 +39,21 @@ function createPageActions(page, onView) {
     await tapControls('Close');
   }
 
+  /** Shrinks the window as a keyboard would, and requires the field to stay in it. */
+  async function focusFieldWithKeyboard(label) {
+    const {width, height} = page.viewportSize();
+    const visibleHeight = Math.round(height / 2);
+    const field = page.getByLabel(label, {exact: true});
+    await field.click();
+    await page.setViewportSize({width, height: visibleHeight});
+    await page.waitForFunction(
+      input => input.getBoundingClientRect().bottom <= window.innerHeight,
+      await field.elementHandle(),
+    );
+    await showView('keyboard');
+    await page.setViewportSize({width, height});
+  }
+
   async function turnKnob(degrees) {
     const {x, y, width} = await page.getByLabel('Tuning knob').boundingBox();
     for (let angle = 0; angle <= degrees; angle++) {
@@ -54,12 +69,14 @@ function createPageActions(page, onView) {
     await page.mouse.up();
   }
 
-  async function dragElement(locator, offsetY) {
+  async function dragElement(locator, {offsetX = 0, offsetY = 0}) {
     await locator.hover();
     const {x, y, width, height} = await locator.boundingBox();
     await page.mouse.down();
     await page.waitForTimeout(100);
-    await page.mouse.move(x + width / 2, y + height / 2 + offsetY, {steps: 20});
+    await page.mouse.move(x + width / 2 + offsetX, y + height / 2 + offsetY, {
+      steps: 20,
+    });
     await page.waitForTimeout(300);
     await page.mouse.up();
   }
@@ -73,6 +90,7 @@ function createPageActions(page, onView) {
     waitForFrequency,
     showView,
     showSheet,
+    focusFieldWithKeyboard,
     turnKnob,
     dragElement,
   };

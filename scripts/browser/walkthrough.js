@@ -27,6 +27,8 @@ async function visitDeck(actions) {
   await showView('deck');
   await actions.turnKnob(53);
   await waitForFrequency('14.077000');
+  await actions.dragElement(actions.page.getByLabel('AF gain'), {offsetX: 90});
+  await actions.waitForText('AF 100');
   await showSheet('deck-step', /^Step /);
   await showSheet('deck-xit', /^XIT offset/);
   await showSheet('deck-preamp', /^Preamp /);
@@ -40,7 +42,7 @@ async function visitDeck(actions) {
   await tapControls('Edit layout', 'Add tile');
   await showView('deck-add-tile');
   await tapControls(/^Noise/, 'Dismiss');
-  await actions.dragElement(findControl(/^Move Mode/), -60);
+  await actions.dragElement(findControl(/^Move Mode/), {offsetY: -60});
   await findControl(/^Move Mode, position 2 /).waitFor();
   await showSheet('deck-resize', 'Resize VFO');
   await showView('deck-edit');
@@ -88,7 +90,9 @@ async function visitMacros(actions) {
   await tapControls('Save current settings as a macro');
   await fillField('Name', 'CW 20m');
   await showView('macro-editor');
-  await actions.dragElement(page.getByTestId('step-handle').first(), 75);
+  await actions.dragElement(page.getByTestId('step-handle').first(), {
+    offsetY: 75,
+  });
   await findControl(/^Step [2-5]: Set mode/).waitFor();
   await tapControls('Save', 'Save current settings as a macro', 'Caution');
   await fillField('Name', 'Evening net');
@@ -116,7 +120,13 @@ async function visitMacros(actions) {
   await showView('deck-split');
 }
 
-async function visitSettings({tapControls, waitForText, showView, showSheet}) {
+async function visitSettings({
+  focusFieldWithKeyboard,
+  tapControls,
+  waitForText,
+  showView,
+  showSheet,
+}) {
   await tapControls(
     /^Radio, Demo/,
     'Leave demo',
@@ -128,7 +138,10 @@ async function visitSettings({tapControls, waitForText, showView, showSheet}) {
   await tapControls('Settings tab');
   await showView('settings');
   await showSheet('settings-callsign', /^My callsign/);
-  await showSheet('settings-feed', /^Spot feed/);
+  await tapControls(/^Spot feed/);
+  await showView('settings-feed');
+  await focusFieldWithKeyboard('Password (optional)');
+  await tapControls('Close');
   await tapControls(/^Wavelog link/);
   await showSheet('settings-logbook', 'Test');
   await showSheet('settings-steps', /^Tuning steps/);

@@ -1,8 +1,19 @@
-import {selectionAsync} from 'expo-haptics';
+import {
+  AndroidHaptics,
+  performAndroidHapticsAsync,
+  selectionAsync,
+} from 'expo-haptics';
 import {useEffect, useMemo, useState} from 'react';
+import {Platform} from 'react-native';
 import {useServices} from '../../../hooks/useServices';
 import {useTuningStepHz} from '../../../hooks/useSlice';
 import {usePrefsStore} from '../../../store/records/recordStores';
+
+// Android's selection effect lasts 50 ms, so a fast turn would be one long buzz.
+const playDetentHaptic = Platform.select({
+  android: () => performAndroidHapticsAsync(AndroidHaptics.Clock_Tick),
+  default: selectionAsync,
+});
 
 function createTuning({deck, stepHz, onOutOfRange}) {
   let gesture = null;
@@ -17,7 +28,7 @@ function createTuning({deck, stepHz, onOutOfRange}) {
     if (outcome === 'outOfRange') {
       onOutOfRange();
     } else if (outcome === 'tuned' && usePrefsStore.getState().haptics) {
-      selectionAsync();
+      playDetentHaptic();
     }
   }
 

@@ -14,6 +14,7 @@ import {
   getFrequencyText,
   moveSlider,
   queryControl,
+  runScreenReaderAction,
   tapControls,
   waitForBandChange,
 } from '../../support/app/userActions';
@@ -74,6 +75,14 @@ test.each([
   await moveSlider(label, 30);
 
   expect(radio.receivedCommands).toEqual([expectedCommand]);
+});
+
+test('a screen reader adjusts a slider', async () => {
+  const {radio} = await renderConnectedApp();
+
+  await runScreenReaderAction('AF gain', 'decrement');
+
+  expect(radio.receivedCommands).toEqual(['slice set 0 audio_level=45']);
 });
 
 test('a band key shows the antenna that the radio recalls', async () => {

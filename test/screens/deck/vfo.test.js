@@ -1,5 +1,6 @@
 import {screen} from '@testing-library/react-native';
-import {selectionAsync} from 'expo-haptics';
+import {performAndroidHapticsAsync, selectionAsync} from 'expo-haptics';
+import {Platform} from 'react-native';
 import {DEFAULT_PREFS} from '../../../utils/prefs';
 import {
   dragThrough,
@@ -18,6 +19,11 @@ import {
   waitForBandChange,
 } from '../../support/app/userActions';
 
+const playHaptic = Platform.select({
+  android: performAndroidHapticsAsync,
+  ios: selectionAsync,
+});
+
 test('a counterclockwise turn tunes down', async () => {
   const {radio} = await renderConnectedApp();
 
@@ -32,7 +38,7 @@ test('0.4 detent and back sends no command and no haptic pulse', async () => {
   await turnKnobThrough(0.4, 0);
 
   expect(radio.receivedCommands).toEqual([]);
-  expect(selectionAsync).not.toHaveBeenCalled();
+  expect(playHaptic).not.toHaveBeenCalled();
 });
 
 test('a full turn counts every detent across the top of the knob', async () => {
@@ -53,7 +59,7 @@ test.each([
 
     await turnKnobThrough(1.1, 2.1);
 
-    expect(selectionAsync).toHaveBeenCalledTimes(expectedCount);
+    expect(playHaptic).toHaveBeenCalledTimes(expectedCount);
   },
 );
 

@@ -18,7 +18,11 @@ jest.mock('@gorhom/bottom-sheet', () => ({
 jest.mock('expo-crypto', () => ({
   randomUUID: require('node:crypto').randomUUID,
 }));
-jest.mock('expo-haptics', () => ({selectionAsync: jest.fn()}));
+jest.mock('expo-haptics', () => ({
+  AndroidHaptics: {},
+  performAndroidHapticsAsync: jest.fn(),
+  selectionAsync: jest.fn(),
+}));
 jest.mock('expo-clipboard', () => ({setStringAsync: jest.fn()}));
 jest.mock('expo-keep-awake', () => ({useKeepAwake: jest.fn()}));
 

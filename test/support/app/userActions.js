@@ -38,7 +38,11 @@ export function fillField(label, text) {
 
 export function moveSlider(label, position) {
   return triggerEvent(() =>
-    fireEvent(screen.getByLabelText(label), 'valueChange', position),
+    fireEvent(
+      screen.getByLabelText(label).children[0],
+      'valueChange',
+      position,
+    ),
   );
 }
 
