@@ -29,6 +29,7 @@ export function createRadioConnection({
   });
   const controller = createSliceController({
     sendCommand,
+    requestSnapshot,
     model,
     confirmBandChange,
   });
@@ -37,6 +38,7 @@ export function createRadioConnection({
   let heartbeat = null;
   let closeError = null;
   let snapshotRequest = null;
+  let needsAnotherSnapshot = false;
 
   link.onStatus(status =>
     model.receiveStatus(status, status.handle === ownHandle),
@@ -63,20 +65,27 @@ export function createRadioConnection({
   }
 
   /** Resolves the reply body of `command`; rejects for any non-zero result. */
-  async function sendCommand(command) {
-    const {result, reply} = await link.send(command).catch(handleSendError);
+  async function sendCommand(command, onSuccess) {
+    const {result, reply} = await link
+      .send(command, onSuccess)
+      .catch(handleSendError);
     if (result !== RESULT_CODES.success) {
       throw createResultError(command, result);
     }
     return reply;
   }
 
+  // A snapshot that is already under way can be older than the new request.
   function requestSnapshot() {
+    needsAnotherSnapshot = snapshotRequest !== null;
     snapshotRequest ??= link
       .send(SLICE_SNAPSHOT_COMMAND)
       .catch(ignoreRadioError)
       .finally(() => {
         snapshotRequest = null;
+        if (needsAnotherSnapshot) {
+          requestSnapshot();
+        }
       });
   }
 

@@ -68,7 +68,11 @@ export function createRadioLink(net) {
     if (line.type === 'status') {
       events.emit('status', line);
     } else if (line.type === 'reply') {
-      takeRequest(line.sequence)?.resolve({
+      const request = takeRequest(line.sequence);
+      if (line.result === RESULT_CODES.success) {
+        request?.onSuccess?.();
+      }
+      request?.resolve({
         result: line.result,
         reply: line.reply,
       });
@@ -97,8 +101,11 @@ export function createRadioLink(net) {
     return request;
   }
 
-  /** The only function that writes to the radio's socket. */
-  function send(command) {
+  /**
+   * The only function that writes to the radio's socket. `onSuccess` runs before
+   * the line after the reply, whereas the promise resolves after the whole chunk.
+   */
+  function send(command, onSuccess) {
     return new Promise((resolve, reject) => {
       if (typeof command !== 'string' || !VALID_COMMAND_PATTERN.test(command)) {
         throw new RadioError(
@@ -120,7 +127,7 @@ export function createRadioLink(net) {
         );
         takeRequest(sequence).reject(Object.assign(error, {sequence}));
       }, REPLY_TIMEOUT_MS);
-      pendingRequests.set(sequence, {resolve, reject, timer});
+      pendingRequests.set(sequence, {resolve, reject, timer, onSuccess});
       tcpConnection.write(`C${sequence}|${command}\n`);
     });
   }

@@ -47,6 +47,9 @@ function changeBand({state, broadcastStatus, scheduleTask}, panadapter, band) {
   scheduleTask(() => {
     for (const removedSlice of removedSlices) {
       const slice = recallBand(state, removedSlice, band);
+      slice.isActive &&= !state.slices.some(
+        other => other.isActive && other.stationHandle === slice.stationHandle,
+      );
       state.slices.push(slice);
       broadcastStatus(formatSliceStatus(slice));
       broadcastStatus(formatMeterStatus(slice));

@@ -5,7 +5,7 @@ import {createThrottle} from './throttle';
 const THROTTLE_INTERVAL_MS = 50;
 
 /** Shows a change at once, sends it, and reverts it unless the radio accepts. */
-export function createChangeWriter({sendCommand, model}) {
+export function createChangeWriter({sendCommand, requestSnapshot, model}) {
   const throttles = new Map();
 
   function getThrottle(sliceId, control) {
@@ -23,6 +23,16 @@ export function createChangeWriter({sendCommand, model}) {
     return buildChangeCommand(slice, change);
   }
 
+  function commitChange(localChange) {
+    model.commitChange(localChange);
+    // The radio applied it, without an echo, to a new slice with the same index.
+    if (
+      !model.listReportedSlices().some(({id}) => id === localChange.sliceId)
+    ) {
+      requestSnapshot();
+    }
+  }
+
   async function writeChange(sliceId, change, {isThrottled, ...options}) {
     const {control, value} = change;
     const {buildPatch, isContinuous} = SLICE_CONTROLS[control];
@@ -37,7 +47,7 @@ export function createChangeWriter({sendCommand, model}) {
     async function sendChange() {
       const command = buildAllowedCommand(sliceId, change, options);
       model.markSent(localChange);
-      await sendCommand(command);
+      await sendCommand(command, () => commitChange(localChange));
       return true;
     }
 
@@ -54,9 +64,7 @@ export function createChangeWriter({sendCommand, model}) {
     try {
       isAccepted = await acceptance;
     } finally {
-      if (isAccepted) {
-        model.commitChange(localChange);
-      } else {
+      if (!isAccepted) {
         model.revertChange(localChange);
       }
     }

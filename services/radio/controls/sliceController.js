@@ -8,8 +8,13 @@ import {SLICE_CONTROLS} from './sliceControls';
  * Applies changes to the slices of one connection, for every caller.
  * `confirmBandChange({txSlice, bandName, signal})` resolves the user's answer.
  */
-export function createSliceController({sendCommand, model, confirmBandChange}) {
-  const writer = createChangeWriter({sendCommand, model});
+export function createSliceController({
+  sendCommand,
+  requestSnapshot,
+  model,
+  confirmBandChange,
+}) {
+  const writer = createChangeWriter({sendCommand, requestSnapshot, model});
   const successorIds = new Map();
   let bandChange = null;
   let lastPlan = null;

@@ -4,7 +4,7 @@ import {getUserMessage} from '../../../services/radio/radioErrors';
 import {runFaults} from './faultRun';
 import {KEYING_COMMAND} from './workload';
 
-const FAULT_COUNT = Number(process.env.FAULT_COUNT ?? 24);
+const FAULT_COUNT = Number(process.env.FAULT_COUNT ?? 40);
 const FAULT_SEED = Number(process.env.FAULT_SEED ?? 4992);
 const TIMEOUT_PER_FAULT_MS = 10_000;
 
