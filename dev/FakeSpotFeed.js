@@ -1,4 +1,4 @@
-import {serveClusterClient} from '../services/demo/clusterSimulator';
+import {serveClusterClient} from '../services/demo/cluster/clusterSimulator';
 
 /**
  * A cluster node that replays `lines` after each login and answers `sh/dx` with

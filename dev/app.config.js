@@ -1,22 +1,11 @@
-const {
-  name,
-  slug,
-  scheme,
-  version,
-  orientation,
-  userInterfaceStyle,
-  backgroundColor,
-  platforms,
-} = require('../app.config');
+const appConfig = require('../app.config');
 
+// Expo Go and the browser use no native configuration.
 module.exports = {
-  name,
-  slug,
-  scheme,
-  version,
-  orientation,
-  userInterfaceStyle,
-  backgroundColor,
-  platforms: [...platforms, 'web'],
+  ...appConfig,
+  platforms: [...appConfig.platforms, 'web'],
+  icon: undefined,
+  android: undefined,
+  plugins: undefined,
   web: {favicon: '../assets/img/icon.png'},
 };

@@ -1,8 +1,8 @@
 // The development entry point: the real app on stand-ins that open no socket.
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {registerApp} from '../App';
-import {formatHistoryRow} from '../services/demo/clusterFormat';
-import {DEMO_SPOTS} from '../services/demo/demoSpots';
+import {formatHistoryRow} from '../services/demo/cluster/clusterFormat';
+import {DEMO_SPOTS} from '../services/demo/cluster/demoSpots';
 import {createSimulatedState} from '../services/demo/radio/simulatedState';
 import {createFakeLogbook} from '../test/FakeLogbook';
 import {fakeFiles} from './FakeFiles';

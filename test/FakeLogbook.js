@@ -115,7 +115,7 @@ export function createFakeLogbook({
     };
   }
 
-  async function adapter(config) {
+  async function answerAxiosRequest(config) {
     const response = handleRequest({
       method: config.method.toUpperCase(),
       url: config.url,
@@ -134,7 +134,7 @@ export function createFakeLogbook({
   }
 
   return {
-    httpClient: createAxios({adapter}),
+    httpClient: createAxios({adapter: answerAxiosRequest}),
     qsos: log.qsos,
     stations,
     requests,

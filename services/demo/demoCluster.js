@@ -1,6 +1,6 @@
-import {formatHistoryRow, formatLiveSpot} from './clusterFormat';
-import {serveClusterClient} from './clusterSimulator';
-import {DEMO_SPOTS} from './demoSpots';
+import {formatHistoryRow, formatLiveSpot} from './cluster/clusterFormat';
+import {serveClusterClient} from './cluster/clusterSimulator';
+import {DEMO_SPOTS} from './cluster/demoSpots';
 import {createMemoryNet} from './memoryNet';
 
 // One loop plus the minute that a history timestamp can lose fits in the merge

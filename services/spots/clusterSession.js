@@ -174,7 +174,7 @@ export function openClusterSession(
   function close() {
     phase = 'closed';
     clearTimeout(loginTimer);
-    idleMonitor.stop();
+    idleMonitor.stopTimer();
     connection.close();
   }
 
@@ -182,7 +182,7 @@ export function openClusterSession(
     close,
     suspend() {
       isSuspended = true;
-      idleMonitor.stop();
+      idleMonitor.stopTimer();
     },
     resume() {
       isSuspended = false;

@@ -12,12 +12,12 @@ export function createIdleMonitor({sendProbe, onTimeout}) {
   let lastDataAtMs = Date.now();
   let isProbePending = false;
 
-  function stop() {
+  function stopTimer() {
     clearTimeout(timer);
   }
 
   function scheduleCheck(delayMs) {
-    stop();
+    stopTimer();
     timer = setTimeout(checkIdleTime, delayMs);
   }
 
@@ -41,7 +41,7 @@ export function createIdleMonitor({sendProbe, onTimeout}) {
   return {
     start: () => scheduleCheck(IDLE_TIMEOUT_MS),
     resume: () => startProbe(RESUME_PROBE_TIMEOUT_MS),
-    stop,
+    stopTimer,
     recordData() {
       lastDataAtMs = Date.now();
       isProbePending = false;

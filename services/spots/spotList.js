@@ -93,11 +93,11 @@ export function createSpotList({onChange}) {
   }
 
   /** Empties the list and calls `onChange` at once. */
-  function clear() {
+  function clearSpots() {
     entries = [];
     entriesByCall.clear();
     publishSpots();
   }
 
-  return {addSpot, clear};
+  return {addSpot, clearSpots};
 }

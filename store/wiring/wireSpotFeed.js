@@ -33,14 +33,14 @@ export async function wireSpotFeed({net}, {secrets, spotList}) {
       userFeed.connect({...settings, password});
     } else {
       userFeed.close();
-      spotList.clear();
+      spotList.clearSpots();
     }
   }
 
   function handleAppChange({isDemo, isForeground}, previousApp) {
     if (isDemo !== previousApp.isDemo) {
       activeFeed.close();
-      spotList.clear();
+      spotList.clearSpots();
       activeFeed = isDemo ? createWiredFeed(createDemoClusterNet()) : userFeed;
       connectActiveFeed();
     }

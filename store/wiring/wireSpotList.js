@@ -64,7 +64,7 @@ export function wireSpotList(session) {
   function close() {
     stopClassifying();
     stopPublishing();
-    spotList.clear();
+    spotList.clearSpots();
   }
 
   return {...spotList, close};

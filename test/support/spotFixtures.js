@@ -1,4 +1,4 @@
-import {formatLiveSpot} from '../../services/demo/clusterFormat';
+import {formatLiveSpot} from '../../services/demo/cluster/clusterFormat';
 import {parseSpotLine} from '../../utils/spots/spotLine';
 
 export const SPOT_TIME_MS = Date.UTC(2027, 0, 7, 12, 0);

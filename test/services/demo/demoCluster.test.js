@@ -2,7 +2,7 @@ import {
   DEMO_CLUSTER_SETTINGS,
   createDemoClusterNet,
 } from '../../../services/demo/demoCluster';
-import {DEMO_SPOTS} from '../../../services/demo/demoSpots';
+import {DEMO_SPOTS} from '../../../services/demo/cluster/demoSpots';
 import {createSpotFeed} from '../../../services/spots/spotFeed';
 import {createSpotList} from '../../../services/spots/spotList';
 import {RADIO_BANDS} from '../../../utils/bands';

@@ -81,7 +81,7 @@ export async function startAppServices(ports) {
   function close() {
     session.close();
     feed.close();
-    spotList.clear();
+    spotList.clearSpots();
     return logbook.close();
   }
 

@@ -1,7 +1,10 @@
 import {parseLogbookUrl} from '../../../services/logbook/logbookLink';
 import {testLogbookLink} from '../../../services/logbook/wavelogClient';
 import {REQUEST_TIMEOUT_MS} from '../../../services/logbook/wavelogRequest';
+import {RECORDS} from '../../../services/storage/recordDefinitions';
+import {createRecordStorage} from '../../../services/storage/recordStorage';
 import {createFakeLogbook} from '../../FakeLogbook';
+import storedRecords from '../../fixtures/records.v1.json';
 import {
   classifySpotText,
   createGoal,
@@ -14,6 +17,7 @@ import {
   openLogbook,
 } from '../../support/logbookFixture';
 import {createMemoryStorage} from '../../support/memoryStorage';
+import {buildStoredValues} from '../../support/storedFixtures';
 
 async function classifyAgainstLog(spotText, qso, goal) {
   const {getState} = await openDownloadedLogbook({qsos: [createQso(qso)]});
@@ -92,7 +96,7 @@ test.each([
 
 test('100,000 QSOs load after a restart from storage with a 1 MB limit', async () => {
   const storage = createMemoryStorage({
-    values: new Map([['shackdial/macros', '[]']]),
+    values: buildStoredValues(storedRecords),
     beforeWrite(value) {
       if (value?.length > 1_000_000) {
         throw new Error('value exceeds 1 MB');
@@ -102,7 +106,12 @@ test('100,000 QSOs load after a restart from storage with a 1 MB limit', async (
   await openDownloadedLogbook({storage, qsos: createParkQsos(100_000)});
   const {getState} = await openLogbook({storage});
   expect(getState().awardIndex.tables.Custom.size).toBe(100_000);
-  expect(storage.values.get('shackdial/macros')).toBe('[]');
+  const {loadRecord} = createRecordStorage({storage, onError: jest.fn()});
+  for (const name of ['macros', 'layouts']) {
+    expect(await loadRecord(RECORDS[name])).toEqual(
+      storedRecords[`shackdial/${name}`].data,
+    );
+  }
   expect([...storage.values].join().length).toBeLessThan(2_000_000);
 });
 

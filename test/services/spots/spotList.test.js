@@ -169,7 +169,7 @@ describe('onChange', () => {
     });
     assertProperty(
       property(array(fields), spotFields => {
-        list.clear();
+        list.clearSpots();
         const timesMs = addSpots(...spotFields).map(spot => spot.receivedAt);
         expect(timesMs).toEqual(
           [...timesMs].sort((left, right) => right - left),
@@ -179,9 +179,9 @@ describe('onChange', () => {
   });
 });
 
-test('clear publishes an empty list and cancels the pending update', () => {
+test('clearSpots publishes an empty list and cancels the pending update', () => {
   list.addSpot(createSpotFixture());
-  list.clear();
+  list.clearSpots();
   jest.advanceTimersByTime(1000);
   expect(onChange.mock.calls).toEqual([[[]]]);
 });

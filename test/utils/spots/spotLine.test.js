@@ -10,7 +10,7 @@ import {
 import {
   formatHistoryRow,
   formatLiveSpot,
-} from '../../../services/demo/clusterFormat';
+} from '../../../services/demo/cluster/clusterFormat';
 import {parseSpotLine} from '../../../utils/spots/spotLine';
 import {assertProperty} from '../../support/properties';
 import {SPOT_TIME_MS, buildSpotLine} from '../../support/spotFixtures';

@@ -1,4 +1,4 @@
-import {createLineSplitter} from '../network/lineSplitter';
+import {createLineSplitter} from '../../network/lineSplitter';
 import {formatPrompt} from './clusterFormat';
 
 const NODE_CALL = 'N0NOD-2';
