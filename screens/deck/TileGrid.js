@@ -3,7 +3,7 @@ import {ScrollView} from 'react-native-gesture-handler';
 import {sharedStyles} from '../../assets/styles/shared';
 import EmptyState from '../../components/base/EmptyState';
 import {useElementSize} from '../../hooks/useElementSize';
-import {computeTileFrames} from '../../utils/layouts/grid';
+import {computeTileFrames} from '../../utils/layouts/tileFrames';
 
 /**
  * Renders `TileComponent` for each tile of `layout`. The scroll view is

@@ -1,4 +1,3 @@
-import {clampNumber} from '../numbers';
 import {TILE_PADDING, TILE_TYPES} from './tileTypes';
 
 export const COLUMN_COUNTS = {phone: 4, tablet: 12};
@@ -6,9 +5,7 @@ export const MAX_TILE_ROWS = 24;
 export const TILE_GAP = 6;
 
 const TABLET_MIN_SIDE = 600;
-const MIN_ROW_HEIGHT = 28;
-const MAX_ROW_HEIGHT = 38;
-const MIN_COLUMN_WIDTH = 77;
+export const MIN_ROW_HEIGHT = 28;
 // Stored sizes are validated at the column width of a 390 pt phone.
 const NOMINAL_COLUMN_WIDTH = 95;
 
@@ -33,7 +30,7 @@ export function isOverlapping(left, right) {
   );
 }
 
-function isAreaFree(area, tiles, columnCount) {
+export function isAreaFree(area, tiles, columnCount) {
   return (
     area.col + area.w <= columnCount &&
     !tiles.some(tile => tile.type !== area.type && isOverlapping(tile, area))
@@ -67,76 +64,4 @@ export function areTilesValid(tiles, deviceClass) {
         isAreaFree(tile, tiles, COLUMN_COUNTS[deviceClass]),
     )
   );
-}
-
-function countRows(tiles) {
-  return Math.max(1, ...tiles.map(tile => tile.row + tile.h));
-}
-
-/** Widens each tile into the free columns to its right. */
-function widenTiles(tiles, columnCount) {
-  const widenedTiles = tiles.map(tile => ({...tile}));
-  for (const tile of widenedTiles) {
-    while (isAreaFree({...tile, w: tile.w + 1}, widenedTiles, columnCount)) {
-      tile.w++;
-    }
-  }
-  return widenedTiles;
-}
-
-/**
- * Lays out `tiles` in a viewport. After a rotation or in split view the grid has
- * another number of columns, and the tiles reflow in their stored order.
- * Returns `{frames, height}`; a frame is `{type, left, top, width, height}`.
- */
-export function computeTileFrames({tiles, deviceClass}, viewport) {
-  const blockCount = Math.floor(
-    (viewport.width + TILE_GAP) / (MIN_COLUMN_WIDTH * COLUMN_COUNTS.phone),
-  );
-  const columnCount = clampNumber(
-    blockCount * COLUMN_COUNTS.phone,
-    COLUMN_COUNTS.phone,
-    COLUMN_COUNTS.tablet,
-  );
-  const columnWidth = (viewport.width + TILE_GAP) / columnCount;
-  const visibleRowCount = Math.floor(viewport.height / MIN_ROW_HEIGHT);
-
-  const sizedTiles = tiles.map(({type, w, h}) => {
-    const tile = {type, w: Math.min(w, columnCount)};
-    const minRows = computeMinRows(tile, columnWidth);
-    return {...tile, h: Math.max(Math.min(h, visibleRowCount), minRows)};
-  });
-  const packedTiles = packTiles(sizedTiles, columnCount);
-  const placedTiles =
-    columnCount === COLUMN_COUNTS[deviceClass]
-      ? packedTiles
-      : widenTiles(packedTiles, columnCount);
-
-  const rowCount = countRows(placedTiles);
-  const rowHeight = clampNumber(
-    viewport.height / rowCount,
-    MIN_ROW_HEIGHT,
-    MAX_ROW_HEIGHT,
-  );
-  return {
-    height: Math.floor(rowCount * rowHeight),
-    frames: placedTiles.map(({type, col, row, w, h}) => ({
-      type,
-      left: col * columnWidth,
-      top: row * rowHeight,
-      width: w * columnWidth - TILE_GAP,
-      height: h * rowHeight - TILE_GAP,
-    })),
-  };
-}
-
-/** Returns the index of the frame that contains, or is nearest to, a point. */
-export function findNearestFrameIndex(frames, {x, y}) {
-  const distances = frames.map(({left, top, width, height}) =>
-    Math.hypot(
-      x - clampNumber(x, left, left + width),
-      y - clampNumber(y, top, top + height),
-    ),
-  );
-  return distances.indexOf(Math.min(...distances));
 }

@@ -15,7 +15,7 @@ import IconButton from '../../../components/controls/IconButton';
 import ResizeTileSheet from '../../../modals/deck/ResizeTileSheet';
 import {editLayoutDraft} from '../../../store/useLayoutDraftStore';
 import {openSheet} from '../../../store/useSheetStore';
-import {findNearestFrameIndex} from '../../../utils/layouts/grid';
+import {findNearestFrameIndex} from '../../../utils/layouts/tileFrames';
 import {moveTile, removeTile} from '../../../utils/layouts/tileEdits';
 import {TILE_TYPES} from '../../../utils/layouts/tileTypes';
 import TileMessage from '../tiles/TileMessage';

@@ -1,9 +1,9 @@
 import * as fc from 'fast-check';
+import {getDeviceClass} from '../../../utils/layouts/grid';
 import {
   computeTileFrames,
   findNearestFrameIndex,
-  getDeviceClass,
-} from '../../../utils/layouts/grid';
+} from '../../../utils/layouts/tileFrames';
 import {DEFAULT_LAYOUTS} from '../../../utils/layouts/layouts';
 import {
   KEY_SIZE,
