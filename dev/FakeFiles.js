@@ -27,4 +27,7 @@ export const fakeFiles = {
       `The preview has no share sheet, so ${name} is on the clipboard.`,
     );
   },
+
+  // This stand-in writes no file.
+  async deleteCachedFiles() {},
 };

@@ -111,6 +111,8 @@ export async function sendWavelogRequest(
     response = await httpClient.request({
       url: `${baseUrl}/index.php/api/${path}`,
       timeout: REQUEST_TIMEOUT_MS,
+      // React Native would otherwise keep the server's session cookie.
+      withCredentials: false,
       validateStatus: () => true,
       ...axiosOptions,
     });

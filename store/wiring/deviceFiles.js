@@ -1,8 +1,10 @@
 import {getDocumentAsync} from 'expo-document-picker';
-import {File, FileMode, Paths} from 'expo-file-system';
+import {Directory, File, FileMode, Paths} from 'expo-file-system';
 import {shareAsync} from 'expo-sharing';
 
 const CHUNK_BYTES = 64 * 1024;
+const SHARE_DIRECTORY_NAME = 'Shared';
+const PICKER_DIRECTORY_NAME = 'DocumentPicker';
 
 // `uri` is the picker's copy in the cache directory, not the user's own file.
 async function* readAndDeleteCopy(uri) {
@@ -35,12 +37,20 @@ export const deviceFiles = {
   },
 
   async shareJsonFile(name, text) {
-    const file = new File(Paths.cache, name);
-    file.create({overwrite: true});
+    const file = new File(Paths.cache, SHARE_DIRECTORY_NAME, name);
+    file.create({overwrite: true, intermediates: true});
     file.write(text);
     await shareAsync(file.uri, {
       mimeType: 'application/json',
       UTI: 'public.json',
     });
+  },
+
+  /** Deletes the copies that picking and sharing left in the cache directory. */
+  async deleteCachedFiles() {
+    [SHARE_DIRECTORY_NAME, PICKER_DIRECTORY_NAME]
+      .map(name => new Directory(Paths.cache, name))
+      .filter(directory => directory.exists)
+      .forEach(directory => directory.delete());
   },
 };

@@ -15,7 +15,7 @@ function enqueueTransition(transition) {
  * receives them at the start and again after "Delete all data".
  */
 export function startRuntime(dependencies, {onServices, onError}) {
-  const {storage, secureStore} = dependencies;
+  const {storage, secureStore, files} = dependencies;
   let services = null;
 
   async function launchServices() {
@@ -33,6 +33,7 @@ export function startRuntime(dependencies, {onServices, onError}) {
         .getAllKeys()
         .then(keys => keys.length && storage.multiRemove(keys)),
       deleteAllSecrets(secureStore),
+      files.deleteCachedFiles(),
     ]);
     await launchServices();
     if (results.some(({status}) => status === 'rejected')) {

@@ -78,6 +78,10 @@ describe('"Delete all data"', () => {
     ).toBeNull();
   });
 
+  test('deletes the cached copies of backups and logs', () => {
+    expect(app.files.deleteCachedFiles).toHaveBeenCalledTimes(1);
+  });
+
   test('closes the radio and feed connections', () => {
     expect(app.radio.openSockets.size).toBe(0);
     expect(app.cluster.getOpenSocketCount()).toBe(0);

@@ -79,7 +79,11 @@ export async function renderApp({
     httpClient: logbook.httpClient,
     storage: createStorage(records),
     secureStore: createFakeSecureStore(createMemoryStorage()),
-    files: {pickFile: jest.fn(), shareJsonFile: jest.fn()},
+    files: {
+      pickFile: jest.fn(),
+      shareJsonFile: jest.fn(),
+      deleteCachedFiles: jest.fn(),
+    },
     getLocalNetworkPermission: async () => 'granted',
     ...overrides,
   };
