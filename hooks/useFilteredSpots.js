@@ -26,25 +26,27 @@ export function useRecentSpots({bands, modeGroups, searchText} = {}) {
   return {spots, nowMs};
 }
 
-/** Applies the saved filters; `goalId` replaces them with that goal's needs. */
+/**
+ * Applies the saved filters; `goalId` replaces them with that goal's needs.
+ * `selectionKey` changes when the user asks for other spots.
+ */
 export function useFilteredSpots({searchText, goalId} = {}) {
-  const {bands, modeGroups, isNeededOnly} = useSpotFiltersStore();
+  const filters = useSpotFiltersStore();
   const hasAwardIndex = useAwardIndexStore(state => state.awardIndex !== null);
   const {spots, nowMs} = useRecentSpots(
-    goalId ? {searchText} : {bands, modeGroups, searchText},
+    goalId ? {searchText} : {...filters, searchText},
   );
+  const isNeededOnly = filters.isNeededOnly && hasAwardIndex;
 
-  if (goalId) {
-    return {
-      spots: spots.filter(spot => spot.neededGoalIds.includes(goalId)),
-      nowMs,
-    };
+  function isSelected({neededGoalIds, awardStatus}) {
+    return goalId
+      ? neededGoalIds.includes(goalId)
+      : !isNeededOnly || isNeededStatus(awardStatus);
   }
-  if (isNeededOnly && hasAwardIndex) {
-    return {
-      spots: spots.filter(spot => isNeededStatus(spot.awardStatus)),
-      nowMs,
-    };
-  }
-  return {spots, nowMs};
+
+  return {
+    spots: spots.filter(isSelected),
+    nowMs,
+    selectionKey: JSON.stringify([filters, searchText, goalId]),
+  };
 }

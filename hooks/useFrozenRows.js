@@ -4,17 +4,24 @@ const TOP_TOLERANCE = 4;
 
 /**
  * Keeps a live list still under a finger and while it is scrolled down, so that
- * a tap cannot land on a row that just moved. Spread `scrollProps` on the list.
+ * a tap cannot land on a row that just moved. A new `selectionKey` releases the
+ * frozen rows. Spread `scrollProps` on the list.
  */
-export function useFrozenRows(liveRows) {
-  const [freeze, setFreeze] = useState({
+export function useFrozenRows(liveRows, selectionKey) {
+  const unfrozen = {
+    selectionKey,
     rows: null,
     isTouched: false,
     isScrolled: false,
-  });
+  };
+  const [lastFreeze, setFreeze] = useState(unfrozen);
+  const keepIfCurrent = state =>
+    state.selectionKey === selectionKey ? state : unfrozen;
+  const freeze = keepIfCurrent(lastFreeze);
 
   function setReason(reason, isActive) {
-    setFreeze(previous => {
+    setFreeze(state => {
+      const previous = keepIfCurrent(state);
       if (previous[reason] === isActive) {
         return previous;
       }

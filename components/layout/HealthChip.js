@@ -56,7 +56,7 @@ export default function HealthChip() {
   return (
     <TouchTarget
       label={`Connection: ${state === 'Connected' ? state : text}`}
-      accessibilityHint="Opens Diagnostics"
+      accessibilityHint={`${text}. Opens Diagnostics.`}
       onPress={() => router.navigate('/diagnostics')}
       style={sharedStyles.centered}>
       <View style={styles.chip}>

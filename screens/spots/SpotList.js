@@ -1,4 +1,4 @@
-import {useRef} from 'react';
+import {useEffect, useRef} from 'react';
 import {FlatList, StyleSheet, View} from 'react-native';
 import {GAP} from '../../assets/constants/spacing';
 import {sharedStyles} from '../../assets/styles/shared';
@@ -17,8 +17,12 @@ export default function SpotList({searchText, goalId, onClearSearch}) {
   const {spotTuning} = useServices();
   const sliceLetter = useSliceProperty('letter');
   const listRef = useRef(null);
-  const {spots, nowMs} = useFilteredSpots({searchText, goalId});
-  const {rows, isScrolled, scrollProps} = useFrozenRows(spots);
+  const {spots, nowMs, selectionKey} = useFilteredSpots({searchText, goalId});
+  const {rows, isScrolled, scrollProps} = useFrozenRows(spots, selectionKey);
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({offset: 0, animated: false});
+  }, [selectionKey]);
 
   return (
     <View style={sharedStyles.fill}>
@@ -43,7 +47,7 @@ export default function SpotList({searchText, goalId, onClearSearch}) {
         ListEmptyComponent={<NoSpots onClearSearch={onClearSearch} />}
         contentContainerStyle={sharedStyles.list}
         keyboardShouldPersistTaps="handled"
-        windowSize={5}
+        windowSize={3}
         {...scrollProps}
       />
       {isScrolled && spots[0] !== rows[0] && (

@@ -32,21 +32,31 @@ async function waitForServer(url) {
  * `openPage({width, height, scale})` resolves a fresh install of the app.
  * Any console error in a page fails the run.
  */
-async function runInPreview(task) {
+async function runInPreview(
+  task,
+  {serverArguments = [], browserArguments = []} = {},
+) {
   const executablePath = process.env.CHROMIUM_PATH ?? (await which('chromium'));
   const port = await findFreePort();
   const url = `http://localhost:${port}`;
-  const browser = await chromium.launch({executablePath});
-  const server = spawn('npm', ['run', 'dev', '--', '--port', port], {
-    env: {
-      ...process.env,
-      CI: '1',
-      EXPO_UNSTABLE_HEADLESS: '1',
-      EXPO_NO_TELEMETRY: '1',
-    },
-    stdio: ['ignore', 'ignore', 'inherit'],
-    detached: true,
+  const browser = await chromium.launch({
+    executablePath,
+    args: browserArguments,
   });
+  const server = spawn(
+    'npm',
+    ['run', 'dev', '--', '--port', port, ...serverArguments],
+    {
+      env: {
+        ...process.env,
+        CI: '1',
+        EXPO_UNSTABLE_HEADLESS: '1',
+        EXPO_NO_TELEMETRY: '1',
+      },
+      stdio: ['ignore', 'ignore', 'inherit'],
+      detached: true,
+    },
+  );
   const errors = [];
 
   async function openPage({width, height, scale = 1}) {

@@ -1,8 +1,8 @@
-import KeyButton from '../../../components/controls/KeyButton';
 import {useServices} from '../../../hooks/useServices';
 import {useRadioStore} from '../../../store/radioStores';
 import {findBand, RADIO_BANDS} from '../../../utils/bands';
 import CellGrid from './CellGrid';
+import ChoiceKey from './ChoiceKey';
 
 export default function BandTile(size) {
   const {deck} = useServices();
@@ -12,12 +12,12 @@ export default function BandTile(size) {
   return (
     <CellGrid type="band" {...size}>
       {RADIO_BANDS.map(band => (
-        <KeyButton
+        <ChoiceKey
           key={band.name}
           title={band.label}
-          role="radio"
           isOn={band === currentBand}
-          onPress={() => deck.selectBand(band.name)}
+          value={band.name}
+          onSelect={deck.selectBand}
         />
       ))}
     </CellGrid>

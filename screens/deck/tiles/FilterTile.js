@@ -1,10 +1,10 @@
-import KeyButton from '../../../components/controls/KeyButton';
 import {useServices} from '../../../hooks/useServices';
 import {useSliceProperty} from '../../../hooks/useSlice';
 import {useRadioStore} from '../../../store/radioStores';
 import {findFilterPresetHz, getFilterWidthsHz} from '../../../utils/filters';
 import {formatFilterWidth, formatHertz} from '../../../utils/formatting';
 import CellGrid from './CellGrid';
+import ChoiceKey from './ChoiceKey';
 import TileMessage from './TileMessage';
 
 export default function FilterTile(size) {
@@ -21,13 +21,13 @@ export default function FilterTile(size) {
   return (
     <CellGrid type="filter" {...size}>
       {widthsHz.map(widthHz => (
-        <KeyButton
+        <ChoiceKey
           key={widthHz}
           title={formatFilterWidth(widthHz)}
           label={`Filter ${formatHertz(widthHz)}`}
-          role="radio"
           isOn={widthHz === currentWidthHz}
-          onPress={() => deck.setFilterWidth(widthHz)}
+          value={widthHz}
+          onSelect={deck.setFilterWidth}
         />
       ))}
     </CellGrid>

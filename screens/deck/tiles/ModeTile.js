@@ -1,9 +1,9 @@
-import KeyButton from '../../../components/controls/KeyButton';
 import {useServices} from '../../../hooks/useServices';
 import {useSliceProperty} from '../../../hooks/useSlice';
 import {KEY_SIZE} from '../../../utils/layouts/tileTypes';
 import {RADIO_MODES} from '../../../utils/modes';
 import CellGrid from './CellGrid';
+import ChoiceKey from './ChoiceKey';
 
 export default function ModeTile({width, height}) {
   const {deck} = useServices();
@@ -13,13 +13,13 @@ export default function ModeTile({width, height}) {
   return (
     <CellGrid type="mode" width={width} height={height}>
       {RADIO_MODES.map(mode => (
-        <KeyButton
+        <ChoiceKey
           key={mode}
           title={mode}
           variant={hasWideKeys ? 'label' : 'badge'}
-          role="radio"
           isOn={mode === currentMode}
-          onPress={() => deck.setControl('mode', mode)}
+          value={mode}
+          onSelect={deck.selectMode}
         />
       ))}
     </CellGrid>

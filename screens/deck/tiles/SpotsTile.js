@@ -28,9 +28,10 @@ function sortNeededFirst(spots) {
 export default function SpotsTile() {
   const {spotTuning} = useServices();
   const feedStatus = useFeedStateStore(state => state.status);
-  const {spots, nowMs} = useFilteredSpots();
+  const {spots, nowMs, selectionKey} = useFilteredSpots();
   const {rows, scrollProps} = useFrozenRows(
     sortNeededFirst(spots).slice(0, MAX_ROW_COUNT),
+    selectionKey,
   );
 
   return (

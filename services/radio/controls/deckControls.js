@@ -62,6 +62,7 @@ export function createDeckControls({session, onError, onLeaveFrequency}) {
     fetchRfGainStepsDb,
     tuneTo: target => moveSlice(slice => planTuning(slice, target)),
     selectBand: bandName => moveSlice(slice => planBand(slice, bandName)),
+    selectMode: mode => setControls(() => [{control: 'mode', value: mode}]),
     selectSlice: sliceId =>
       runAction(controller => controller.setControl(sliceId, 'isActive', true)),
     setControl: (control, value) => setControls(() => [{control, value}]),
