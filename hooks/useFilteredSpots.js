@@ -1,4 +1,5 @@
-import {useMemo} from 'react';
+// Spots and filters are deferred, so that a touch interrupts rendering rows.
+import {useDeferredValue, useMemo} from 'react';
 import {useSpotFiltersStore} from '../store/records/recordStores';
 import {useAwardIndexStore, useSpotsStore} from '../store/spotStores';
 import {isNeededStatus} from '../utils/awards/spotClassifier';
@@ -9,7 +10,7 @@ const AGE_INTERVAL_MS = 10_000;
 
 /** Returns the spots within the maximum age, and the one clock of all rows. */
 export function useRecentSpots({bands, modeGroups, searchText} = {}) {
-  const allSpots = useSpotsStore(state => state.spots);
+  const allSpots = useDeferredValue(useSpotsStore(state => state.spots));
   const maxAgeMinutes = useSpotFiltersStore(filters => filters.maxAgeMinutes);
   const nowMs = useClock(AGE_INTERVAL_MS);
   const spots = useMemo(
@@ -31,7 +32,7 @@ export function useRecentSpots({bands, modeGroups, searchText} = {}) {
  * `selectionKey` changes when the user asks for other spots.
  */
 export function useFilteredSpots({searchText, goalId} = {}) {
-  const filters = useSpotFiltersStore();
+  const filters = useDeferredValue(useSpotFiltersStore());
   const hasAwardIndex = useAwardIndexStore(state => state.awardIndex !== null);
   const {spots, nowMs} = useRecentSpots(
     goalId ? {searchText} : {...filters, searchText},

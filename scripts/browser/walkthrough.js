@@ -42,8 +42,10 @@ async function visitDeck(actions) {
   await tapControls('Edit layout', 'Add tile');
   await showView('deck-add-tile');
   await tapControls(/^Noise/, 'Dismiss');
-  await actions.dragElement(findControl(/^Move Mode/), {offsetY: -60});
-  await findControl(/^Move Mode, position 2 /).waitFor();
+  const handle = findControl(/^Move Mode/);
+  const previousLabel = await handle.getAttribute('aria-label');
+  await actions.dragElement(handle, {offsetY: -60});
+  await findControl(previousLabel).waitFor({state: 'detached'});
   await showSheet('deck-resize', 'Resize VFO');
   await showView('deck-edit');
   await tapControls('Cancel');
@@ -63,6 +65,8 @@ async function visitSpots({
   await tapControls('Load sample log');
   await showView('spots');
   await showSheet('spots-filters', 'All bands');
+  await tapControls('Search');
+  await fillField('Search callsigns', '3b9');
   await tapControls(/^3B9ABC/);
   await waitForText('14.025000 CW');
   await showView('spots-tuned');
