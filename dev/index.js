@@ -58,6 +58,9 @@ const loginsStored = AsyncStorage.getItem('shackdial/spotFeed').then(
     storedFeed ?? storeTestLogins({storage: AsyncStorage, secureStore}),
 );
 
+// A reloaded browser page starts at Connect, as the app does on a phone.
+globalThis.history?.replaceState(null, '', '/');
+
 registerApp({
   net: network.net,
   dgram: network.dgram,

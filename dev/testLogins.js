@@ -7,7 +7,7 @@ export const TEST_FEED = {
   port: 7300,
   loginCall: 'N0CALL-7',
 };
-export const TEST_LOGBOOK_URL = 'https://log.example/wavelog';
+const TEST_LOGBOOK_URL = 'https://log.example/wavelog';
 export const TEST_API_KEY = 'wl0000000000dea';
 
 /** Links the stand-in cluster node and logbook. */

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-export const MAX_NAME_LENGTH = 40;
+const MAX_NAME_LENGTH = 40;
 
 /** The name of a macro, layout or goal. */
 export const nameSchema = z

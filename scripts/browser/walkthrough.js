@@ -113,6 +113,8 @@ async function visitMacros(actions) {
   await fillField('Time (ms)', '60000');
   await tapControls('Done', 'Save', 'Run CW 20m', 'Dismiss');
   await showView('macros');
+  await actions.dragElement(findControl('Run Evening net'), {offsetX: -90});
+  await showView('macros-swipe');
   await tapControls('Run Tune the amplifier');
   await showView('dry-run');
   await findControl('Hold to run').click({delay: 2500});

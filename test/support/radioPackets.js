@@ -1,6 +1,6 @@
 // Packets written from the protocol, independently of the simulator's builders.
 
-export const DISCOVERY_TEXT =
+const DISCOVERY_TEXT =
   'discovery_protocol_version=3.0.0.2 model=FLEX-6400 serial=1234-5678-6400-9012 version=3.8.19.1 nickname=Attic_rig callsign=N0CALL ip=192.0.2.44 port=4992 status=Available inuse_ip= inuse_host= wan_connected=1 gui_client_ips= gui_client_stations=';
 
 function buildPacket(streamIdHex, packetClassHex, payload) {

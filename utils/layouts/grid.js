@@ -21,7 +21,7 @@ export function computeMinRows({type, w}, columnWidth = NOMINAL_COLUMN_WIDTH) {
   return Math.ceil((contentHeight + frameSize) / MIN_ROW_HEIGHT);
 }
 
-export function isOverlapping(left, right) {
+function isOverlapping(left, right) {
   return (
     left.col < right.col + right.w &&
     right.col < left.col + left.w &&

@@ -20,6 +20,8 @@ import {moveTile, removeTile} from '../../../utils/layouts/tileEdits';
 import {TILE_TYPES} from '../../../utils/layouts/tileTypes';
 import TileMessage from '../tiles/TileMessage';
 
+const MIN_FULL_LABEL_WIDTH = 200;
+
 export default function EditableTile({frame, frames}) {
   const {type, ...position} = frame;
   const {label, description} = TILE_TYPES[type];
@@ -83,7 +85,7 @@ export default function EditableTile({frame, frames}) {
           </View>
         </GestureDetector>
         <StyledText
-          variant="label"
+          variant={frame.width < MIN_FULL_LABEL_WIDTH ? 'badge' : 'label'}
           isFixed
           adjustsFontSizeToFit
           style={sharedStyles.fill}>

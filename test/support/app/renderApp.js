@@ -15,7 +15,7 @@ import {createMemoryStorage} from '../memoryStorage';
 import {buildSpotLine} from '../spotFixtures';
 import {advanceTime, tapControls, triggerEvent} from './userActions';
 
-export const PHONE_SIZE = {width: 390, height: 844};
+const PHONE_SIZE = {width: 390, height: 844};
 export const TABLET_SIZE = {width: 1180, height: 820};
 /** The `records` of an install whose spot feed is the stand-in node. */
 export const FEED_RECORDS = {spotFeed: {feed: TEST_FEED}};
