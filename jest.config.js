@@ -12,7 +12,10 @@ const nodeProject = {
 function createPlatformProject(platform) {
   return {
     preset: `jest-expo/${platform}`,
-    testMatch: ['<rootDir>/test/**/*.test.js'],
+    testMatch: [
+      '<rootDir>/test/**/*.test.js',
+      `<rootDir>/test/**/*.test.${platform}.js`,
+    ],
     testPathIgnorePatterns: NODE_TEST_DIRECTORIES.map(
       name => `<rootDir>/test/${name}/`,
     ),

@@ -14,11 +14,11 @@ export function createFakeNetwork() {
     server.acceptSocket(socket);
   });
 
-  function addServer(host, port, server) {
+  function registerServer(host, port, server) {
     serversByAddress.set(`${host}:${port}`, server);
   }
 
-  function removeServer(host, port) {
+  function unregisterServer(host, port) {
     serversByAddress.delete(`${host}:${port}`);
   }
 
@@ -28,9 +28,9 @@ export function createFakeNetwork() {
       ...options,
       sendPacket: dgram.deliverPacket,
     });
-    addServer(radio.identity.ip, radio.identity.port, radio);
+    registerServer(radio.identity.ip, radio.identity.port, radio);
     return radio;
   }
 
-  return {net, dgram, addServer, removeServer, addRadio};
+  return {net, dgram, registerServer, unregisterServer, addRadio};
 }

@@ -35,7 +35,7 @@ const cluster = createFakeSpotFeed({
     formatHistoryRow(spot, Date.now() - index * HISTORY_INTERVAL_MS),
   ).reverse(),
 });
-network.addServer(TEST_FEED.host, TEST_FEED.port, cluster);
+network.registerServer(TEST_FEED.host, TEST_FEED.port, cluster);
 
 const logbook = createFakeLogbook({
   apiKey: TEST_API_KEY,

@@ -153,7 +153,7 @@ test('Disconnect closes the socket and returns to Connect', async () => {
 
 test('returns to Connect with the reason after the last reconnect fails', async () => {
   const {radio, network} = await renderConnectedApp();
-  network.removeServer(SHACK_RADIO.ip, SHACK_RADIO.port);
+  network.unregisterServer(SHACK_RADIO.ip, SHACK_RADIO.port);
 
   await triggerEvent(radio.dropConnection, 31_100);
   await advanceTime();

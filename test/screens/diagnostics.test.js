@@ -58,7 +58,7 @@ test('"Run again" performs the checks again', async () => {
   const {network} = await renderConnectedApp();
   await tapControls('Diagnostics tab');
   expect(getStatus('TCP connect')).toBe('Pass');
-  network.removeServer(SHACK_RADIO.ip, SHACK_RADIO.port);
+  network.unregisterServer(SHACK_RADIO.ip, SHACK_RADIO.port);
 
   await tapControls('Run again');
 

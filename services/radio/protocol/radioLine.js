@@ -92,7 +92,7 @@ const LINE_FORMATS = {
  * status identifies the client that caused it, not the owner of the object.
  */
 export function parseRadioLine(line) {
-  const format = LINE_FORMATS[line[0]];
+  const format = LINE_FORMATS[line?.[0]];
   const match = format?.pattern.exec(line);
   return match
     ? format.parseMatch(match, line.slice(match[0].length))

@@ -161,7 +161,7 @@ test('leaving with unsaved changes asks first', async () => {
 test('a connection that is lost for good discards no edit', async () => {
   const {radio, network} = await renderSavedMacro();
   fillField('Name', 'Renamed');
-  network.removeServer(SHACK_RADIO.ip, SHACK_RADIO.port);
+  network.unregisterServer(SHACK_RADIO.ip, SHACK_RADIO.port);
 
   await triggerEvent(radio.dropConnection, 35_000);
 

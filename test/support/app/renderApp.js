@@ -71,7 +71,7 @@ export async function renderApp({
   const radio = network.addRadio(radioOptions);
   const cluster = createFakeSpotFeed();
   const logbook = createFakeLogbook({apiKey: TEST_API_KEY, statusByCall});
-  network.addServer(TEST_FEED.host, TEST_FEED.port, cluster);
+  network.registerServer(TEST_FEED.host, TEST_FEED.port, cluster);
 
   const dependencies = {
     net: network.net,
