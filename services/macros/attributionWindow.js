@@ -16,7 +16,7 @@ export function createAttributionWindow(session) {
   });
 
   return {
-    restart() {
+    restartWindow() {
       startedAtMs = Date.now();
     },
     isOpen: () =>

@@ -59,7 +59,7 @@ export function createKeyingMonitor({session, onKeyedChange, onUnreachable}) {
     if (isKeyed) {
       // CW break-in unkeys between words, unless the stop emptied its buffer.
       run = isStopSent && !run?.isRunning ? null : run;
-      attributionWindow.restart();
+      attributionWindow.restartWindow();
       setKeyed(false);
     }
   }
@@ -132,7 +132,7 @@ export function createKeyingMonitor({session, onKeyedChange, onUnreachable}) {
     };
     run = sendingRun;
     isStopSent = false;
-    attributionWindow.restart();
+    attributionWindow.restartWindow();
     try {
       await sendCommand(command);
       sendingRun.isAnswered = true;
@@ -140,7 +140,7 @@ export function createKeyingMonitor({session, onKeyedChange, onUnreachable}) {
       sendingRun.isAnswered = error.code !== 'replyTimeout';
       throw error;
     } finally {
-      attributionWindow.restart();
+      attributionWindow.restartWindow();
       interlockDueAtMs = Date.now() + INTERLOCK_DELAY_MS;
     }
   }

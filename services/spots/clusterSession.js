@@ -133,7 +133,7 @@ export function openClusterSession(
     refusalLine = null;
     clearTimeout(loginTimer);
     if (!isSuspended) {
-      idleMonitor.start();
+      idleMonitor.startTimer();
     }
     onLogin();
   }
@@ -180,14 +180,14 @@ export function openClusterSession(
 
   return {
     close,
-    suspend() {
+    suspendConnection() {
       isSuspended = true;
       idleMonitor.stopTimer();
     },
-    resume() {
+    resumeConnection() {
       isSuspended = false;
       if (phase === 'loggedIn') {
-        idleMonitor.resume();
+        idleMonitor.probeConnection();
       }
     },
   };

@@ -39,8 +39,8 @@ export function createIdleMonitor({sendProbe, onTimeout}) {
   }
 
   return {
-    start: () => scheduleCheck(IDLE_TIMEOUT_MS),
-    resume: () => startProbe(RESUME_PROBE_TIMEOUT_MS),
+    startTimer: () => scheduleCheck(IDLE_TIMEOUT_MS),
+    probeConnection: () => startProbe(RESUME_PROBE_TIMEOUT_MS),
     stopTimer,
     recordData() {
       lastDataAtMs = Date.now();

@@ -31,7 +31,7 @@ function areSettingsEqual(settings, otherSettings) {
  *   status            'idle', 'connecting', 'connected' or 'disconnected'
  *   reason            why the feed is disconnected, as text for the user
  *   retryAtMs         when the next login is scheduled
- *   retryAllowedAtMs  until when `retry()` has to wait
+ *   retryAllowedAtMs  until when `retryLogin()` has to wait
  */
 export function createSpotFeed(net) {
   const emitter = new EventEmitter();
@@ -139,22 +139,22 @@ export function createSpotFeed(net) {
       openSessionWhenAllowed(LOGIN_INTERVAL_REASON);
     },
     /** Logs in again now, or at `retryAllowedAtMs` when that is later. */
-    retry() {
+    retryLogin() {
       if (state.status === 'disconnected') {
         openSessionWhenAllowed(state.reason);
       }
     },
     /** Leaves the socket open, but stops probes and scheduled logins. */
-    suspend() {
+    suspendConnection() {
       isSuspended = true;
-      session?.suspend();
+      session?.suspendConnection();
       updateRetryTimer();
     },
     /** Probes the open connection, or continues with the scheduled login. */
-    resume() {
+    resumeConnection() {
       if (isSuspended) {
         isSuspended = false;
-        session?.resume();
+        session?.resumeConnection();
         updateRetryTimer();
       }
     },

@@ -45,9 +45,9 @@ export async function wireSpotFeed({net}, {secrets, spotList}) {
       connectActiveFeed();
     }
     if (isForeground) {
-      activeFeed.resume();
+      activeFeed.resumeConnection();
     } else {
-      activeFeed.suspend();
+      activeFeed.suspendConnection();
     }
   }
 
@@ -84,7 +84,7 @@ export async function wireSpotFeed({net}, {secrets, spotList}) {
   return {
     saveFeed,
     removeFeed,
-    retryFeed: () => activeFeed.retry(),
+    retryFeed: () => activeFeed.retryLogin(),
     getPassword: () => password,
     close,
   };

@@ -75,7 +75,7 @@ export async function startAppServices(ports) {
     if (session.getSession().state === 'Disconnected') {
       session.connect({ip: LOOPBACK_HOST, port: ports.radio}, {net});
     }
-    feed.retry();
+    feed.retryLogin();
   }
 
   function close() {

@@ -39,7 +39,7 @@ describe('after suspend', () => {
 
   beforeEach(async () => {
     fixture = await startLoggedInFeed();
-    fixture.feed.suspend();
+    fixture.feed.suspendConnection();
   });
 
   test('leaves the socket open and sends nothing', async () => {
@@ -49,14 +49,14 @@ describe('after suspend', () => {
   });
 
   test('probes once on resume', async () => {
-    fixture.feed.resume();
-    fixture.feed.resume();
+    fixture.feed.resumeConnection();
+    fixture.feed.resumeConnection();
     await jest.advanceTimersByTimeAsync(0);
     expect(fixture.receivedChunks).toEqual([PROBE]);
   });
 
   test('disconnects 15 s after an unanswered probe on resume', async () => {
-    fixture.feed.resume();
+    fixture.feed.resumeConnection();
     await jest.advanceTimersByTimeAsync(15_000);
     expect(fixture.feed.getState().status).toBe('disconnected');
   });
@@ -65,7 +65,7 @@ describe('after suspend', () => {
     fixture.sockets[0].destroy();
     await jest.advanceTimersByTimeAsync(600_000);
     expect(fixture.sockets).toHaveLength(1);
-    fixture.feed.resume();
+    fixture.feed.resumeConnection();
     await jest.advanceTimersByTimeAsync(0);
     expect(fixture.sockets).toHaveLength(2);
   });
@@ -73,7 +73,7 @@ describe('after suspend', () => {
   test('keeps logins 30 s apart on resume', async () => {
     fixture.sockets[0].destroy();
     await jest.advanceTimersByTimeAsync(1000);
-    fixture.feed.resume();
+    fixture.feed.resumeConnection();
     await jest.advanceTimersByTimeAsync(28_999);
     expect(fixture.sockets).toHaveLength(1);
   });

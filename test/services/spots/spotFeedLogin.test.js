@@ -90,7 +90,7 @@ test.each([
   [{loginCall: ' '}, /callsign/],
 ])('opens no socket for %j', async (settings, expectedReason) => {
   const {feed, sockets} = await startScriptedFeed(settings);
-  feed.retry();
+  feed.retryLogin();
   await jest.advanceTimersByTimeAsync(600_000);
   expect(feed.getState().reason).toMatch(expectedReason);
   expect(sockets).toEqual([]);

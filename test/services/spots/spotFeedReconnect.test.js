@@ -69,8 +69,8 @@ describe('automatic reconnect', () => {
 describe('retry', () => {
   test('waits until 30 s after the previous login', async () => {
     const {feed, loginTimesMs} = await startFakeNode({refusal: 'Sorry'});
-    feed.retry();
-    feed.retry();
+    feed.retryLogin();
+    feed.retryLogin();
     expect(feed.getState()).toMatchObject({
       retryAtMs: 30_000,
       retryAllowedAtMs: 30_000,
@@ -83,7 +83,7 @@ describe('retry', () => {
     const {feed} = await startSpotFeed(socket => socket.destroy());
     const onState = jest.fn();
     feed.onState(onState);
-    feed.retry();
+    feed.retryLogin();
     expect(onState.mock.calls).toMatchObject([[{status: 'connecting'}]]);
   });
 
@@ -91,7 +91,7 @@ describe('retry', () => {
     const {feed, loginTimesMs} = await startFakeNode({
       refusal: 'N0CALL-7 is not allowed to login for another 117 secs',
     });
-    feed.retry();
+    feed.retryLogin();
     await jest.advanceTimersByTimeAsync(600_000);
     expect(loginTimesMs).toEqual([0, 117_000]);
   });
